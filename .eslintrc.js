@@ -55,7 +55,13 @@ module.exports = {
     },
     overrides: [
         { files: ['*.mts'], parser: '@typescript-eslint/parser' },
-        { files: ['*.ts', '*.tsx'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
+        {
+            files: ['*.ts', '*.tsx'],
+            rules: {
+                '@typescript-eslint/no-explicit-any': 'error',
+                '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+            },
+        },
         {
             files: ['*.ts', '*.tsx'],
             excludedFiles: ['test/**'],

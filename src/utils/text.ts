@@ -8,3 +8,13 @@ export function countCodePoints(text: string): number {
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
     return `${count} ${count === 1 ? singular : plural}`;
 }
+
+/** Ignores letter case, punctuation and spacing, which phone keyboards change unasked. */
+export function hasSameWords(first: string, second: string): boolean {
+    const normalize = (text: string): string =>
+        text
+            .toLowerCase()
+            .replace(/[\s.,!]+/g, ' ')
+            .trim();
+    return normalize(first) === normalize(second);
+}

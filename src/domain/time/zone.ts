@@ -26,9 +26,12 @@ export function toMinuteOfDay(time: TimeOfDay): number {
     return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 }
 
-/** A skipped time moves forward by the length of the gap. A repeated time resolves to its first instant. */
-export function resolveLocalDateTime(local: LocalDateTime, zone: TimeZone): Instant {
-    const localAsUtc = Date.parse(`${local}:00.000Z`);
+/**
+ * Resolves the wall-clock time that is `laterByMin` after `local`.
+ * A skipped time moves forward by the length of the gap. A repeated time resolves to its first instant.
+ */
+export function resolveLocalDateTime(local: LocalDateTime, zone: TimeZone, laterByMin = 0): Instant {
+    const localAsUtc = Date.parse(`${local}:00.000Z`) + laterByMin * MINUTE_MS;
     const offsetBefore = zone(localAsUtc - DAY_MS);
     const instantBefore = localAsUtc - offsetBefore * MINUTE_MS;
     const offsetAfter = zone(instantBefore);
