@@ -1,0 +1,30 @@
+/** What the user is told when an action is refused or fails. */
+export const ERROR_MESSAGES = {
+    saveFailed: "Couldn't save. Nothing was changed. Free up some space and try again.",
+    unexpected: 'Something went wrong. Please try again.',
+    anotherSessionLive: 'Another session is running. Stop it first.',
+    routineMissing: 'This routine has been deleted',
+    sessionMissing: 'This session has been deleted',
+    tooManySchedules:
+        'A phone can follow 16 different pairs of start and end times. Reuse the times of another routine, or switch one off.',
+    sentenceMismatch: 'Type the sentence as it is shown',
+    selectionEmpty: 'Choose at least one app, category or website',
+    selectionTooLarge:
+        'An iPhone can shield up to 50 apps, 50 categories and 50 websites. Choose fewer, or use a category.',
+    tagUnverified: "This tag isn't a verified tag",
+    wrongTag: 'Wrong tag',
+    noTagKey: "This build of Dusklatch has no tag key, so it can't verify any tag",
+    nfcOff: 'NFC is switched off. Switch it on to scan your tag.',
+    scanFailed: "Couldn't read the tag. Hold it still and try again.",
+    labelLength: '1–30 characters',
+    noteTooLong: 'Up to 2,000 characters',
+    nothingToExport: 'Nothing to export',
+    alreadyAdded: 'Already added',
+    notCompleted: 'Only a completed session can go to the calendar',
+    calendarDenied: 'Calendar access is off. Allow it in system settings to add sessions.',
+    noCalendar: 'This phone has no calendar to add to',
+    sleepHasNoLength: 'The wake time must differ from the time you fell asleep',
+    sleepInFuture: 'That sleep would end in the future. Check the date and the wake time.',
+    sleepTooFar: 'That is more than a day from this session. Check the date.',
+    sleepOverlaps: 'Another sleep is already recorded at that time',
+} as const;

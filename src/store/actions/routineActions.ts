@@ -1,0 +1,55 @@
+import { compilePlan } from '../../domain/guard/compilePlan';
+import type { Routine } from '../../domain/routines/routine';
+import { armRoutine } from '../../domain/scheduler/cursors';
+import { forecastSessions } from '../../domain/scheduler/forecast';
+import { upsertById } from '../../utils/arrays';
+import { ActionError } from '../ActionError';
+import { commit } from '../commit';
+import type { AppThunk } from '../createStore';
+import { enqueueEffects, runAction } from '../runAction';
+import { requireRoutine } from '../selectors';
+import { routineDetached } from '../slices/historySlice';
+import { getSchedulerContext } from '../sync/catchUp';
+import { forgetUnusedSelections } from '../sync/syncSelections';
+import { stopSessionThen } from './sessionActions';
+
+function storeRoutine(routine: Routine): AppThunk {
+    return async (dispatch, getState) => {
+        const { clock, zone } = dispatch(getSchedulerContext());
+        const now = clock.wallMs;
+        const { records } = getState();
+        const routines = upsertById(records.routines, [{ ...routine, updatedAt: now }]);
+        const scheduler = {
+            ...armRoutine(records.scheduler, routine.id, now),
+            checkedAt: getState().device.syncedAt,
+            checkedOffsetMin: zone(now),
+        };
+        // Switching a routine off is always allowed, as it is the way back under the limit.
+        if (routine.enabled && compilePlan(forecastSessions(scheduler, routines, zone), clock, now, zone).isTruncated) {
+            throw new ActionError('tooManySchedules');
+        }
+        await dispatch(commit({ routines, scheduler }));
+    };
+}
+
+/** Adds `routine`, or replaces the one with its id. */
+export function saveRoutine(routine: Routine): AppThunk {
+    return runAction(storeRoutine(routine));
+}
+
+export function updateRoutine(routineId: string, fields: Partial<Omit<Routine, 'id'>>): AppThunk {
+    return runAction((dispatch, getState) =>
+        dispatch(storeRoutine({ ...requireRoutine(getState(), routineId), ...fields })),
+    );
+}
+
+export function deleteRoutine(routineId: string): AppThunk {
+    return stopSessionThen(
+        session => session.routineId === routineId,
+        () => async (dispatch, getState) => {
+            await dispatch(commit({ routines: getState().records.routines.filter(({ id }) => id !== routineId) }));
+            dispatch(routineDetached(routineId));
+            dispatch(enqueueEffects(forgetUnusedSelections()));
+        },
+    );
+}

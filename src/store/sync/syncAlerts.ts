@@ -1,0 +1,72 @@
+import { formatReminderBody, PLAN_EXPIRY_NOTICE, SESSION_END_BODY } from '../../constants/notificationText';
+import type { Alarm } from '../../device/Alarms';
+import type { LocalNotification } from '../../device/Reminders';
+import { listEndAlerts, listReminders } from '../../domain/scheduler/alerts';
+import { DAY_MS, HOUR_MS, type Instant } from '../../domain/time/units';
+import { toLocalDateTime } from '../../domain/time/zone';
+import { groupBy } from '../../utils/arrays';
+import type { AppThunk } from '../createStore';
+import { type Outlook, sendIfChanged } from '../runtime';
+import { selectFormatter } from '../selectors';
+
+const EXPIRY_NOTICE_LEADS_MS = [3 * DAY_MS, HOUR_MS];
+
+function listNotices({ forecast, expiresAt }: Outlook, now: Instant): LocalNotification[] {
+    const endNotices = listEndAlerts(forecast, now).map(({ key, title, fireAt }) => ({
+        id: `end:${key}`,
+        title,
+        body: SESSION_END_BODY,
+        fireAt,
+    }));
+    const fireAt = EXPIRY_NOTICE_LEADS_MS.map(leadMs => (expiresAt ?? 0) - leadMs).find(instant => instant > now);
+    return fireAt === undefined ? endNotices : [...endNotices, { id: 'planExpiry', ...PLAN_EXPIRY_NOTICE, fireAt }];
+}
+
+export function syncNotifications(outlook: Outlook): AppThunk {
+    return async (_dispatch, getState, runtime) => {
+        const { reminders, clock } = runtime.device;
+        const { records, device } = getState();
+        const formatter = selectFormatter(getState());
+        const now = clock.getReading().wallMs;
+        const due = listReminders(records.routines, records.scheduler.cursors, now, clock.getZone());
+        const dueByRoutine = groupBy(due, ({ occurrence }) => occurrence.routine.id);
+        const batches = records.routines
+            .map(({ id, name }) => ({
+                name,
+                occurrences: (dueByRoutine.get(id) ?? []).map(({ occurrence, fireAt }) => ({
+                    id: occurrence.key,
+                    fireAt,
+                    body: formatReminderBody(occurrence, formatter),
+                })),
+            }))
+            .filter(({ occurrences }) => occurrences.length > 0);
+        const notices = listNotices(outlook, now);
+
+        await sendIfChanged(runtime, 'notifications', [device.notifications, batches, notices], async () => {
+            await reminders.cancelAll();
+            await Promise.all([
+                reminders.scheduleNotices(notices),
+                ...batches.map(({ name, occurrences }) => reminders.schedule({ name }, occurrences)),
+            ]);
+        });
+    };
+}
+
+export function syncAlarms({ forecast }: Outlook): AppThunk {
+    return async (_dispatch, getState, runtime) => {
+        const { alarms, clock } = runtime.device;
+        if (getState().device.alarms !== 'authorized') {
+            return;
+        }
+        const zone = clock.getZone();
+        const due = listEndAlerts(forecast, clock.getReading().wallMs)
+            .filter(({ kind }) => kind === 'alarm')
+            .map(({ key, title, fireAt, isLive }): Alarm => ({
+                id: key,
+                title,
+                fireAt,
+                localTime: isLive ? null : toLocalDateTime(fireAt, zone(fireAt)),
+            }));
+        await sendIfChanged(runtime, 'alarms', due, () => alarms.setAlarms(due));
+    };
+}
