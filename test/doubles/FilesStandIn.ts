@@ -12,7 +12,7 @@ interface FilesState {
 
 export class FilesStandIn extends StateHolder<FilesState> implements Files {
     /** Queue an error to make sharing fail. */
-    readonly shareSheet = new Prompt<void>(() => {});
+    readonly shareSheet = new Prompt<void, OutgoingFile>(() => {});
     /** The user cancels, unless a file is queued. */
     readonly picker = new Prompt<IncomingFile | null>(() => null);
 
@@ -22,7 +22,7 @@ export class FilesStandIn extends StateHolder<FilesState> implements Files {
 
     async shareFile(file: OutgoingFile) {
         this.cacheFile(file.name);
-        await this.shareSheet.show();
+        await this.shareSheet.show(file);
         this.setState({ shared: [...this.state.shared, file] });
     }
 

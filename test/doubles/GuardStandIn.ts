@@ -133,6 +133,11 @@ export class GuardStandIn extends StateHolder<GuardStandInState> implements Scre
         if (this.context.platform === 'android') {
             this.native.evaluate('wake');
         }
+        return this.isShielded(name);
+    }
+
+    /** Like `openApp`, but never wakes the guard. */
+    isShielded(name: string): boolean {
         return this.shield !== null && this.selections.includesItem(this.shield.token, name);
     }
 
