@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">@color/dark_accent</color>
+</resources>
