@@ -1,4 +1,4 @@
-import type { ERROR_MESSAGES } from '../constants/errorMessages';
+import { ERROR_MESSAGES } from '../constants/errorMessages';
 
 /** `cancelled` means that the user backed out, and has no message. */
 export type ActionErrorCode = keyof typeof ERROR_MESSAGES | 'cancelled';
@@ -11,4 +11,10 @@ export class ActionError extends Error {
         super(`Action failed with code ${code}`);
         this.code = code;
     }
+}
+
+/** Returns the text to show for any rejection, or null when the user cancelled. */
+export function getErrorMessage(error: unknown): string | null {
+    const code = error instanceof ActionError ? error.code : 'unexpected';
+    return code === 'cancelled' ? null : ERROR_MESSAGES[code];
 }

@@ -4,7 +4,7 @@ import { listMonths, type Month } from '../domain/time/calendar';
 import { DAY_MS, type Instant } from '../domain/time/units';
 import { toLocalDate } from '../domain/time/zone';
 import type { AppThunk } from './createStore';
-import { monthLoaded } from './slices/historySlice';
+import { monthsLoaded } from './slices/historySlice';
 
 export interface MonthSearchResult {
     /** The months that hold a match, newest first. */
@@ -39,10 +39,16 @@ export function readSessionsAround(instant: Instant, dayCount: number): AppThunk
 
 /** Keeps `months` in the state, where saves then update them. */
 export function loadMonths(months: readonly Month[]): AppThunk {
-    return async dispatch => {
-        for (const month of months) {
-            dispatch(monthLoaded({ month, sessions: await dispatch(readMonth(month)) }));
+    return async (dispatch, getState) => {
+        const { revision } = getState().history;
+        const entries = await Promise.all(
+            months.map(async month => [month, await dispatch(readMonth(month))] as const),
+        );
+        // A save that finished meanwhile is missing from the months that were read before it.
+        if (getState().history.revision !== revision) {
+            return dispatch(loadMonths(months));
         }
+        dispatch(monthsLoaded(Object.fromEntries(entries)));
     };
 }
 

@@ -100,12 +100,7 @@ function toRoutineSettings(fields: v.InferOutput<typeof visibleFieldsSchema>): R
 }
 
 /** Validates only the fields that the editor shows for the chosen mode. */
-export const routineFormSchema: v.GenericSchema<RoutineFormValues, RoutineSettings> = v.pipe(
-    v.custom<RoutineFormValues>(() => true),
-    v.transform((values): v.InferInput<typeof visibleFieldsSchema> => values),
-    visibleFieldsSchema,
-    v.transform(toRoutineSettings),
-);
+export const routineFormSchema: v.GenericSchema<object, RoutineSettings> = v.pipe(visibleFieldsSchema, v.transform(toRoutineSettings));
 
 export function toFormValues(routine: Routine, today: LocalDate): RoutineFormValues {
     return {

@@ -17,8 +17,8 @@ export const historySlice = createSlice({
     name: 'history',
     initialState,
     reducers: {
-        monthLoaded(state, { payload }: PayloadAction<{ month: Month; sessions: FinishedSession[] }>) {
-            state.sessionsByMonth[payload.month] = payload.sessions;
+        monthsLoaded(state, { payload }: PayloadAction<HistoryState['sessionsByMonth']>) {
+            Object.assign(state.sessionsByMonth, payload);
         },
         routineDetached(state, { payload: routineId }: PayloadAction<string>) {
             for (const [month, sessions] of Object.entries(original(state.sessionsByMonth) ?? {})) {
@@ -42,4 +42,4 @@ export const historySlice = createSlice({
             .addCase(allDataDeleted, () => initialState),
 });
 
-export const { monthLoaded, routineDetached } = historySlice.actions;
+export const { monthsLoaded, routineDetached } = historySlice.actions;

@@ -1,0 +1,4 @@
+export interface LoadState {
+    status: 'loading' | 'ready' | 'failed';
+    retry: () => void;
+}
