@@ -10,15 +10,18 @@ interface ChoiceChipProps {
     label: string;
     spokenLabel?: string;
     isSelected: boolean;
+    /** Marks the selection in grey, for the bedside screen. */
+    isSubdued?: boolean;
     onPress: PressHandler;
     style?: StyleProp<ViewStyle>;
 }
 
-const ChoiceChip: React.FC<ChoiceChipProps> = ({ role, label, spokenLabel, isSelected, onPress, style }) => {
+const ChoiceChip: React.FC<ChoiceChipProps> = ({ role, label, spokenLabel, isSelected, isSubdued, onPress, style }) => {
     const { colors } = usePalette();
-    const colorStyle = isSelected
-        ? { backgroundColor: colors.accentFill, borderColor: colors.accentFill }
-        : { borderColor: colors.outline };
+    const selectedStyle = isSubdued
+        ? { backgroundColor: colors.border, borderColor: colors.accent }
+        : { backgroundColor: colors.accentFill, borderColor: colors.accentFill };
+    const colorStyle = isSelected ? selectedStyle : { borderColor: colors.outline };
     return (
         <TouchTarget
             role={role}
@@ -26,7 +29,7 @@ const ChoiceChip: React.FC<ChoiceChipProps> = ({ role, label, spokenLabel, isSel
             aria-checked={isSelected}
             onPress={onPress}
             style={[styles.chip, colorStyle, style]}>
-            <AppText variant="bodyStrong" color={isSelected ? 'onFill' : 'text'} centered>
+            <AppText variant="bodyStrong" color={isSelected && !isSubdued ? 'onFill' : 'text'} centered>
                 {label}
             </AppText>
         </TouchTarget>

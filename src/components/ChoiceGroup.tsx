@@ -9,6 +9,7 @@ interface ChoiceGroupProps<Value extends string> {
     options: Record<Value, string>;
     value: Value | null;
     onChange: (value: Value) => unknown;
+    isSubdued?: boolean;
 }
 
 function ChoiceGroup<Value extends string>({
@@ -16,6 +17,7 @@ function ChoiceGroup<Value extends string>({
     options,
     value,
     onChange,
+    isSubdued,
 }: ChoiceGroupProps<Value>): React.JSX.Element {
     return (
         <Row role="radiogroup" aria-label={label} gap="xs" wrap>
@@ -23,6 +25,7 @@ function ChoiceGroup<Value extends string>({
                 <ChoiceChip
                     key={option}
                     role="radio"
+                    isSubdued={isSubdued}
                     label={options[option]}
                     isSelected={option === value}
                     onPress={() => onChange(option)}

@@ -7,6 +7,7 @@ import { space } from '../theme';
 import AppText from './AppText';
 import Divider from './Divider';
 import RoundButton from './RoundButton';
+import StorageBanner from './StorageBanner';
 import type { PressHandler } from './TouchTarget';
 
 /** The header does not scroll, so its title stops growing before it crowds out the content. */
@@ -45,6 +46,7 @@ const ScreenShell: React.FC<ScreenShellProps> = ({ title, onBack, actions, foote
                     {actions}
                 </View>
                 <Divider />
+                <StorageBanner />
                 {scrolls ? (
                     <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
                         {children}

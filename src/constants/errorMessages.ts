@@ -7,6 +7,7 @@ export const ERROR_MESSAGES = {
     sessionMissing: 'This session has been deleted',
     tooManySchedules:
         'A phone can follow 16 different pairs of start and end times. Reuse the times of another routine, or switch one off.',
+    startHasPassed: 'That start time has already passed',
     sentenceMismatch: 'Type the sentence as it is shown',
     selectionEmpty: 'Choose at least one app, category or website',
     selectionTooLarge:

@@ -1,5 +1,7 @@
+import type { AppCategory } from '../device/AppCatalog';
 import type { AuthorizationState } from '../domain/guard/authorization';
 import type { EndAlert, NoiseSound, RoutineMode, SessionType, TagAction } from '../domain/routines/routine';
+import type { TextColor } from '../theme';
 
 export const SESSION_TYPE_LABELS: Record<SessionType, string> = {
     night: 'Night',
@@ -44,3 +46,23 @@ export const MOOD_LABELS = ['Rough', 'Poor', 'Okay', 'Good', 'Great'];
 
 export const NOT_MEDICAL_NOTICE =
     'Dusklatch is not a medical device. It gives no diagnosis, treatment or emergency service. If your sleep or health worries you, talk to a doctor.';
+
+export const AUTHORIZATION_COLORS: Record<keyof typeof AUTHORIZATION_LABELS, TextColor> = {
+    authorized: 'positive',
+    notDetermined: 'secondary',
+    denied: 'caution',
+    unavailable: 'secondary',
+    checking: 'secondary',
+};
+
+export const APP_CATEGORY_LABELS: Record<AppCategory, string> = {
+    social: 'Social and messaging',
+    video: 'Video',
+    game: 'Games',
+    news: 'News',
+    audio: 'Music and audio',
+    image: 'Photos',
+    maps: 'Maps and travel',
+    productivity: 'Productivity',
+    uncategorised: 'Uncategorised',
+};

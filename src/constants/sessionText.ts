@@ -1,6 +1,10 @@
 import type { StretchCause, StretchKind } from '../domain/guard/protectionRecord';
 import type { ShieldStatus } from '../domain/guard/shieldStatus';
-import type { EndReason, LiveSession } from '../domain/sessions/session';
+import type { EndReason, FinishedSession, LiveSession } from '../domain/sessions/session';
+import { getSessionZone, isUnattended } from '../domain/sessions/sleep';
+import type { Formatter } from '../domain/time/format';
+import type { Interval } from '../domain/time/interval';
+import type { TimeZone } from '../domain/time/zone';
 
 export const EMERGENCY_EXIT_SENTENCE = 'I cannot reach my tag, and this matters more than finishing my session';
 
@@ -50,3 +54,36 @@ export const STRETCH_CAUSE_TEXT: Record<StretchCause, string> = {
     noEvidence: 'Your phone reported nothing for this time',
     guardStopped: 'The guard stopped at some point, and restarted',
 };
+
+export function formatStopsFirst(sessionName: string): string {
+    return `${sessionName} is running, and will be stopped first.`;
+}
+
+/** "23:00–07:00", in the local times at which the session happened. */
+export function formatSessionSpan(
+    session: FinishedSession,
+    span: Interval,
+    currentZone: TimeZone,
+    formatter: Formatter,
+): string {
+    const zone = getSessionZone(session, currentZone);
+    return `${formatter.formatTime(span.start, zone(span.start))}–${formatter.formatTime(span.end, zone(span.end))}`;
+}
+
+export function formatMood(rating: number): string {
+    return `Mood ${rating} of 5`;
+}
+
+/** What sets a session apart from one that the user started and finished. */
+export function listSessionMarks(session: FinishedSession): string[] {
+    const marks: [string, boolean][] = [
+        ['Abandoned', session.state === 'abandoned'],
+        ['Emergency exit', session.endReason === 'emergencyExit'],
+        ['Ran on schedule', isUnattended(session)],
+        ['Corrected', session.sleepReport?.kind === 'corrected'],
+        ['Not slept', session.sleepReport?.kind === 'notSlept'],
+        ['Added by you', session.origin === 'added'],
+        ['Imported', session.origin === 'imported'],
+    ];
+    return marks.filter(([, applies]) => applies).map(([mark]) => mark);
+}

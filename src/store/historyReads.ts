@@ -57,6 +57,7 @@ export function searchMonths(
     filter: HistoryFilter,
     before: Month | null,
     minMatchCount: number,
+    shouldContinue: () => boolean,
 ): AppThunk<MonthSearchResult> {
     return async (_dispatch, _getState, { repository }) => {
         const isMatch = createSessionMatcher(filter);
@@ -69,7 +70,7 @@ export function searchMonths(
                 months.push(month);
                 matchCount += monthMatchCount;
             }
-            if (matchCount >= minMatchCount && index < candidates.length - 1) {
+            if ((matchCount >= minMatchCount || !shouldContinue()) && index < candidates.length - 1) {
                 return { months, matchCount, nextBefore: month };
             }
         }

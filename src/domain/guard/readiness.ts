@@ -20,6 +20,10 @@ export interface DeviceReadiness {
     lostTokens: readonly string[];
 }
 
+export function needsNotifications(routine: Routine): boolean {
+    return routine.reminderOffsetMin !== null || routine.endAlert !== 'none';
+}
+
 function isMissing(permission: AuthorizationState | null): boolean {
     return permission !== null && permission !== 'authorized';
 }
@@ -32,11 +36,7 @@ const CHECKS: [ReadinessProblem, (routine: Routine, device: DeviceReadiness) => 
         (routine, device) => routine.protectionOn && device.lostTokens.includes(routine.selectionToken ?? ''),
     ],
     ['guardFailed', (routine, device) => routine.protectionOn && device.hasGuardFailed],
-    [
-        'notificationsOff',
-        (routine, device) =>
-            (routine.reminderOffsetMin !== null || routine.endAlert !== 'none') && isMissing(device.notifications),
-    ],
+    ['notificationsOff', (routine, device) => needsNotifications(routine) && isMissing(device.notifications)],
     [
         'alarmsOff',
         (routine, { alarms }) => routine.endAlert === 'alarm' && alarms !== 'unavailable' && isMissing(alarms),

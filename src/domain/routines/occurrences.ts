@@ -16,7 +16,7 @@ export interface Schedule extends Routine {
 export interface Occurrence extends Interval {
     key: string;
     routine: Schedule;
-    /** The local date of `start`. */
+    /** The local date of the usual start time. */
     date: LocalDate;
     windDownStart: Instant;
     /** The zone in which the instants were resolved. */
@@ -33,13 +33,20 @@ export function getScheduleLengthMin({ startTime, endTime }: Pick<Schedule, 'sta
     return differenceMin > 0 ? differenceMin : differenceMin + MINUTES_PER_DAY;
 }
 
+/** Takes the shorter way round the clock: 01:00 in place of 23:00 is two hours later, not that morning. */
+function getStartShiftMin(usualTime: TimeOfDay, otherTime: TimeOfDay): number {
+    const laterByMin = getScheduleLengthMin({ startTime: usualTime, endTime: otherTime });
+    return laterByMin <= MINUTES_PER_DAY / 2 ? laterByMin : laterByMin - MINUTES_PER_DAY;
+}
+
 /** Builds the occurrence of `date`, whether or not the schedule repeats on that date. */
 export function createOccurrence(routine: Schedule, date: LocalDate, zone: TimeZone): Occurrence {
     const times = routine.override?.date === date ? routine.override : routine;
-    const localStart = `${date}T${times.startTime}`;
+    const usualStart = `${date}T${routine.startTime}`;
+    const shiftMin = times === routine ? 0 : getStartShiftMin(routine.startTime, times.startTime);
     const lengthMin = getScheduleLengthMin(times);
-    const start = resolveLocalDateTime(localStart, zone);
-    const end = resolveLocalDateTime(localStart, zone, lengthMin);
+    const start = resolveLocalDateTime(usualStart, zone, shiftMin);
+    const end = resolveLocalDateTime(usualStart, zone, shiftMin + lengthMin);
     return {
         key: `${routine.id}@${date}`,
         routine,

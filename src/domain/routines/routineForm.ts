@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { createIntegerSchema, createTextSchema, localDateSchema, type Range, timeOfDaySchema } from '../fieldSchemas';
-import type { LocalDate } from '../time/calendar';
+import { listWeekdays, type LocalDate } from '../time/calendar';
 import { type Routine, ROUTINE_LIMITS, SESSION_TYPES, type SessionRules, sessionRulesSchema } from './routine';
 
 type TypedNumberField = 'windDownMin' | 'pauseLengthMin' | 'pauseLimit' | 'noiseFadeMin';
@@ -100,7 +100,15 @@ function toRoutineSettings(fields: v.InferOutput<typeof visibleFieldsSchema>): R
 }
 
 /** Validates only the fields that the editor shows for the chosen mode. */
-export const routineFormSchema: v.GenericSchema<object, RoutineSettings> = v.pipe(visibleFieldsSchema, v.transform(toRoutineSettings));
+export const routineFormSchema: v.GenericSchema<object, RoutineSettings> = v.pipe(
+    visibleFieldsSchema,
+    v.transform(toRoutineSettings),
+);
+
+/** Only a schedule has an off switch, so a routine that becomes a timer is switched on. */
+export function applyRoutineSettings(routine: Routine, settings: RoutineSettings): Routine {
+    return { ...routine, ...settings, enabled: routine.enabled || settings.mode === 'timer' };
+}
 
 export function toFormValues(routine: Routine, today: LocalDate): RoutineFormValues {
     return {
@@ -113,7 +121,7 @@ export function toFormValues(routine: Routine, today: LocalDate): RoutineFormVal
         windDownMin: String(routine.windDownMin),
         reminderOffsetMin: String(routine.reminderOffsetMin ?? ''),
         repeat: routine.rota ? 'rota' : 'weekly',
-        repeatDays: routine.repeatDays,
+        repeatDays: routine.repeatDays.length > 0 ? routine.repeatDays : listWeekdays(0),
         rotaOnDays: String(routine.rota?.onDays ?? 4),
         rotaOffDays: String(routine.rota?.offDays ?? 4),
         rotaStartDate: routine.rota?.startDate ?? today,

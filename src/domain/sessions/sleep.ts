@@ -2,16 +2,16 @@ import type { LocalDate } from '../time/calendar';
 import { getScheduleLengthMin } from '../routines/occurrences';
 import type { Interval } from '../time/interval';
 import { DAY_MS, type Instant, MINUTE_MS } from '../time/units';
-import { resolveLocalDateTime, type TimeOfDay, type TimeZone } from '../time/zone';
+import { resolveLocalDateTime, type TimeOfDay, type TimeZone, toLocalDate, toTimeOfDay } from '../time/zone';
 import type { FinishedSession } from './session';
 
 export interface Sleep extends Interval {
     asleepMin: number;
 }
 
-/** A sleep as the user enters it. The wake time is the first one after the start. */
+/** A sleep as the user enters it. It began at the last `startTime` before waking. */
 export interface SleepTimes {
-    date: LocalDate;
+    wakeDate: LocalDate;
     startTime: TimeOfDay;
     endTime: TimeOfDay;
 }
@@ -49,10 +49,18 @@ export function getSessionZone(session: FinishedSession, currentZone: TimeZone):
     return instant => (instant < (actualStart + end) / 2 ? startOffsetMin : endOffsetMin);
 }
 
+export function toSleepTimes({ start, end }: Interval, zone: TimeZone): SleepTimes {
+    return {
+        wakeDate: toLocalDate(end, zone(end)),
+        startTime: toTimeOfDay(start, zone(start)),
+        endTime: toTimeOfDay(end, zone(end)),
+    };
+}
+
 export function resolveSleepTimes(times: SleepTimes, zone: TimeZone): Interval {
-    const localStart = `${times.date}T${times.startTime}`;
+    const localEnd = `${times.wakeDate}T${times.endTime}`;
     const lengthMin = times.startTime === times.endTime ? 0 : getScheduleLengthMin(times);
-    return { start: resolveLocalDateTime(localStart, zone), end: resolveLocalDateTime(localStart, zone, lengthMin) };
+    return { start: resolveLocalDateTime(localEnd, zone, -lengthMin), end: resolveLocalDateTime(localEnd, zone) };
 }
 
 /** `sessionStart` is the start of the session being corrected, or the sleep's own start for a new one. */

@@ -44,3 +44,8 @@ export function listMonths(first: LocalDate, last: LocalDate): Month[] {
         getMonth(formatLocalDate(date)),
     );
 }
+
+/** Lists the seven weekdays from `weekStart`. 0 is Sunday. */
+export function listWeekdays(weekStart: number): number[] {
+    return Array.from({ length: 7 }, (_value, index) => (weekStart + index) % 7);
+}

@@ -1,4 +1,5 @@
 import { compilePlan } from '../../domain/guard/compilePlan';
+import { createOccurrence, isSchedule } from '../../domain/routines/occurrences';
 import type { Routine } from '../../domain/routines/routine';
 import { armRoutine } from '../../domain/scheduler/cursors';
 import { forecastSessions } from '../../domain/scheduler/forecast';
@@ -41,6 +42,18 @@ export function updateRoutine(routineId: string, fields: Partial<Omit<Routine, '
     return runAction((dispatch, getState) =>
         dispatch(storeRoutine({ ...requireRoutine(getState(), routineId), ...fields })),
     );
+}
+
+/** Refuses a start that has passed, which would cancel the occurrence without saying so. */
+export function overrideOccurrence(routineId: string, override: NonNullable<Routine['override']>): AppThunk {
+    return runAction(async (dispatch, getState) => {
+        const { clock, zone } = dispatch(getSchedulerContext());
+        const routine = { ...requireRoutine(getState(), routineId), override };
+        if (isSchedule(routine) && createOccurrence(routine, override.date, zone).start <= clock.wallMs) {
+            throw new ActionError('startHasPassed');
+        }
+        await dispatch(storeRoutine(routine));
+    });
 }
 
 export function deleteRoutine(routineId: string): AppThunk {

@@ -1,0 +1,65 @@
+import React from 'react';
+import BorderedCard from '../../components/BorderedCard';
+import LineIcon from '../../components/LineIcon';
+import SettingRow from '../../components/SettingRow';
+import { READINESS_TEXT } from '../../constants/permissionText';
+import { useDevice } from '../../context/DeviceContext';
+import { listReadinessIssues, type ReadinessProblem } from '../../domain/guard/readiness';
+import type { Routine } from '../../domain/routines/routine';
+import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
+import { useAppChooser } from '../../hooks/useAppChooser';
+import { useAskPermission } from '../../hooks/useAskPermission';
+import type { UpcomingRoutine } from '../../hooks/useUpcomingRoutines';
+import { refreshApp } from '../../store/actions/lifecycleActions';
+import { selectDeviceReadiness } from '../../store/selectors';
+
+interface ReadinessCardProps {
+    upcoming: UpcomingRoutine[];
+}
+
+function getNextStart({ next }: UpcomingRoutine): number {
+    return next?.start ?? Number.MAX_SAFE_INTEGER;
+}
+
+/** Names what would stop the next session from protecting or reminding. Shows nothing when all is well. */
+const ReadinessCard: React.FC<ReadinessCardProps> = ({ upcoming }) => {
+    const dispatch = useAppDispatch();
+    const askPermission = useAskPermission();
+    const { chooseApps } = useAppChooser();
+    const { system } = useDevice();
+    const readiness = useAppSelector(selectDeviceReadiness);
+    const routines = [...upcoming]
+        .sort((first, second) => getNextStart(first) - getNextStart(second))
+        .map(({ routine }) => routine);
+    const issues = listReadinessIssues(routines, readiness);
+    if (issues.length === 0) {
+        return null;
+    }
+
+    const chooseRoutineApps = ({ id }: Routine): Promise<void> => chooseApps({ routineId: id, currentToken: null });
+    const fixes: Record<ReadinessProblem, (routine: Routine) => unknown> = {
+        noAccess: () => askPermission('screenTime'),
+        noSelection: chooseRoutineApps,
+        selectionLost: chooseRoutineApps,
+        guardFailed: () => dispatch(refreshApp()),
+        notificationsOff: () => askPermission('notifications'),
+        alarmsOff: () => askPermission('alarms'),
+        nfcOff: () => system.openSettings('nfc'),
+    };
+    return (
+        <BorderedCard title="Before your next session" borderColor="caution">
+            {issues.map(({ problem, routine }) => (
+                <SettingRow
+                    key={problem}
+                    color="accent"
+                    label={READINESS_TEXT[problem].fix}
+                    description={READINESS_TEXT[problem].formatProblem(routine.name)}
+                    leading={<LineIcon name="warning" color="caution" />}
+                    onPress={() => fixes[problem](routine)}
+                />
+            ))}
+        </BorderedCard>
+    );
+};
+
+export default ReadinessCard;

@@ -1,0 +1,119 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useEffect, useState } from 'react';
+import { type FieldErrors, useForm, type UseFormReturn } from 'react-hook-form';
+import { v4 as createUuid } from 'uuid';
+import type { GenericSchema } from 'valibot';
+import { formatStopsFirst } from '../../constants/sessionText';
+import { useShowToast } from '../../context/ToastContext';
+import { needsNotifications } from '../../domain/guard/readiness';
+import type { Routine } from '../../domain/routines/routine';
+import {
+    applyRoutineSettings,
+    routineFormSchema,
+    type RoutineFormValues,
+    type RoutineSettings,
+    toFormValues,
+} from '../../domain/routines/routineForm';
+import { createDefaultRoutine, ROUTINE_TEMPLATES } from '../../domain/routines/templates';
+import { useAppStore } from '../../hooks/storeHooks';
+import { useAskPermission } from '../../hooks/useAskPermission';
+import { useDialogs } from '../../hooks/useDialogs';
+import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useToday } from '../../hooks/useTime';
+import { deleteRoutine, saveRoutine } from '../../store/actions/routineActions';
+import { releaseDraftSelections } from '../../store/actions/selectionActions';
+import { selectLiveSession } from '../../store/selectors';
+import type { PermissionName } from '../../store/slices/deviceSlice';
+import type { RootRoutes } from '../../types/navigation';
+
+export interface RoutineEditor {
+    form: UseFormReturn<RoutineFormValues, unknown, RoutineSettings>;
+    /** The routine as it was when the editor opened. */
+    original: Routine;
+    isNew: boolean;
+    submitForm: () => Promise<void>;
+    confirmDelete: () => Promise<void>;
+}
+
+const resolver = valibotResolver(routineFormSchema as GenericSchema<RoutineFormValues, RoutineSettings>);
+
+export function useRoutineEditor({ routineId, template, pickedToken }: RootRoutes['RoutineEditor']): RoutineEditor {
+    const { dispatch, getState } = useAppStore();
+    const navigation = useRootNavigation();
+    const askPermission = useAskPermission();
+    const showToast = useShowToast();
+    const { askConfirmation } = useDialogs();
+    const today = useToday();
+    const isNew = routineId === undefined;
+
+    const [original] = useState((): Routine => {
+        const { records, device } = getState();
+        const saved = records.routines.find(({ id }) => id === routineId);
+        return (
+            saved ?? {
+                ...createDefaultRoutine(createUuid(), device.syncedAt, records.settings.defaultNoise),
+                ...(template && ROUTINE_TEMPLATES[template]),
+            }
+        );
+    });
+    const [defaultValues] = useState(() => toFormValues(original, today));
+    const form = useForm({ defaultValues, resolver });
+    const allowLeaving = useDiscardPrompt(form.formState.isDirty);
+
+    useEffect(() => {
+        if (pickedToken !== undefined) {
+            form.setValue('selectionToken', pickedToken, { shouldDirty: true });
+        }
+    }, [form, pickedToken]);
+
+    const askNewlyNeededPermission = async (
+        name: PermissionName,
+        routine: Routine,
+        needsPermission: (routine: Routine) => boolean,
+    ): Promise<void> => {
+        if (
+            needsPermission(routine) &&
+            (isNew || !needsPermission(original)) &&
+            getState().device[name] === 'notDetermined'
+        ) {
+            await askPermission(name);
+        }
+    };
+
+    const saveSettings = async (settings: RoutineSettings): Promise<void> => {
+        const routine = applyRoutineSettings(original, settings);
+        await dispatch(saveRoutine(routine));
+        allowLeaving();
+        navigation.popTo('Tabs');
+        await askNewlyNeededPermission('notifications', routine, needsNotifications);
+        await askNewlyNeededPermission('alarms', routine, ({ endAlert }) => endAlert === 'alarm');
+    };
+
+    const confirmDelete = async (): Promise<void> => {
+        const isRunning = selectLiveSession(getState())?.routineId === original.id;
+        const isConfirmed = await askConfirmation({
+            title: 'Delete this routine?',
+            subject: original.name,
+            message: `${isRunning ? `${formatStopsFirst('It')} ` : ''}Its sessions stay in History.`,
+            consequence: "This can't be undone.",
+            confirmLabel: 'Delete',
+        });
+        if (isConfirmed) {
+            await dispatch(deleteRoutine(original.id));
+            allowLeaving();
+            navigation.popTo('Tabs');
+        }
+    };
+
+    // A text field with an error takes the focus and scrolls into view. The weekday toggles cannot.
+    const reportErrors = ({ repeatDays }: FieldErrors<RoutineFormValues>): void => {
+        if (repeatDays) {
+            showToast({ message: 'This routine has no repeat days', isError: true });
+        }
+    };
+
+    useEffect(() => () => dispatch(releaseDraftSelections()), [dispatch]);
+
+    return { form, original, isNew, submitForm: form.handleSubmit(saveSettings, reportErrors), confirmDelete };
+}
