@@ -1,8 +1,8 @@
 import type { GuardEventType } from '../../src/domain/guard/events';
 import type { GuardPlan, PinnedWindow } from '../../src/domain/guard/plan';
 import { type ClockReading, hasRebooted, measureClockJump } from '../../src/domain/time/clockReading';
-import type { Instant } from '../../src/domain/time/units';
-import { resolveLocalDateTime, type TimeZone } from '../../src/domain/time/zone';
+import { DAY_MS, type Instant } from '../../src/domain/time/units';
+import { resolveLocalDateTime, type TimeZone, toLocalDateTime } from '../../src/domain/time/zone';
 
 // The rule of the Swift and Kotlin guards, for the stand-in. test/vectors/guard.json holds all three to it.
 
@@ -103,7 +103,12 @@ function findUpcomingWindow(
     clock: ClockReading,
     zone: TimeZone,
 ): PinnedWindow | null {
+    // An earlier local time is past in every zone. Comparing strings keeps a 60-day advance quick.
+    const earliestUntil = toLocalDateTime(clock.wallMs - DAY_MS, 0);
     for (const window of plan.scheduled) {
+        if (window.until < earliestUntil) {
+            continue;
+        }
         const until = resolveLocalDateTime(window.until, zone);
         if (until > clock.wallMs && !finishedKeys.includes(window.key)) {
             return { ...window, from: resolveLocalDateTime(window.from, zone), until, anchor: clock };
