@@ -36,9 +36,9 @@ const Panel: React.FC<PanelProps> = ({ preview, onRevealPhone }) => (
             <AppsSection preview={preview} onRevealPhone={onRevealPhone} />
             <TagsSection preview={preview} onRevealPhone={onRevealPhone} />
             <TimeSection preview={preview} />
+            <DataSection preview={preview} />
             <PermissionsSection preview={preview} />
             <RecordsSection preview={preview} />
-            <DataSection preview={preview} />
             <FaultsSection preview={preview} />
         </div>
     </aside>

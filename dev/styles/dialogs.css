@@ -12,7 +12,10 @@
     width: 280px;
     margin: auto;
     border-radius: 16px;
-    background: var(--surface);
+    background: var(--raised);
+    box-shadow:
+        0 0 0 1px var(--pressed),
+        0 12px 40px rgb(0 0 0 / 55%);
     text-align: center;
 
     h2 {
@@ -38,10 +41,10 @@
     }
 
     [data-platform='ios'] & {
-        border-top: 1px solid var(--line);
+        border-top: 1px solid var(--pressed);
 
         button + button {
-            border-left: 1px solid var(--line);
+            border-left: 1px solid var(--pressed);
             font-weight: 600;
         }
     }
@@ -53,7 +56,7 @@
 
         button {
             border-radius: 12px;
-            background: var(--raised);
+            background: var(--surface);
             font-size: 15px;
         }
     }
@@ -72,6 +75,7 @@
     margin-top: auto;
     border-radius: 20px 20px 0 0;
     background: var(--surface);
+    box-shadow: 0 0 0 1px var(--pressed);
 }
 
 .page {

@@ -113,8 +113,9 @@ export class Phone {
         return this.panel.pressButtons('Open Dusklatch');
     }
 
-    restartApp() {
-        return this.closeApp().then(() => this.openApp());
+    async restartApp() {
+        await this.closeApp();
+        await this.openApp();
     }
 
     lockScreen() {
