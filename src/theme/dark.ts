@@ -15,5 +15,7 @@ export const DARK_PALETTE: Palette = {
         accent: '#74B8FF',
         positive: '#58D68D',
         caution: '#FF978C',
+        chartViolet: '#C7ADFF',
+        chartAmber: '#F5C66B',
     },
 };

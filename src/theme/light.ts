@@ -15,5 +15,7 @@ export const LIGHT_PALETTE: Palette = {
         accent: '#006BD6',
         positive: '#008000',
         caution: '#C8372D',
+        chartViolet: '#7445D1',
+        chartAmber: '#A36200',
     },
 };

@@ -4,7 +4,11 @@ export type TextColor = 'text' | 'secondary' | 'accent' | 'positive' | 'caution'
 /** Each keeps a contrast of 4.5 under `onFill`. */
 export type FillColor = 'accentFill' | 'positiveFill' | 'dangerFill';
 
-export type ColorToken = TextColor | FillColor | 'onFill' | 'background' | 'card' | 'border' | 'outline' | 'scrim';
+/** For the series that follow `accent` in a chart. Each keeps a contrast of 3 on `card` and `border`. */
+export type ChartColor = 'chartViolet' | 'chartAmber';
+
+export type ColorToken =
+    TextColor | FillColor | ChartColor | 'onFill' | 'background' | 'card' | 'border' | 'outline' | 'scrim';
 
 export interface Palette {
     scheme: 'dark' | 'light';

@@ -1,10 +1,21 @@
 import React from 'react';
-import CenteredMessage from '../../components/CenteredMessage';
+import AppText from '../../components/AppText';
+import Column from '../../components/Column';
 import ScreenShell from '../../components/ScreenShell';
+import HealthCard from './HealthCard';
+import PeriodOverview from './PeriodOverview';
+import ScreenTimeSection from './ScreenTimeSection';
 
 const InsightsScreen: React.FC = () => (
     <ScreenShell title="Insights">
-        <CenteredMessage icon="insights" title="No sleep recorded" message="Finish a session to see your week." />
+        <PeriodOverview />
+        <Column>
+            <AppText variant="bodyStrong" color="accent" role="heading">
+                From your phone
+            </AppText>
+            <ScreenTimeSection />
+            <HealthCard />
+        </Column>
     </ScreenShell>
 );
 
