@@ -51,7 +51,7 @@ export class RowReader {
         return value === null || Number.isInteger(value) ? value : this.rejectCell(column, 'outOfRange');
     }
 
-    readKeyword<Keyword extends string>(column: string, keywords: readonly Keyword[]): Keyword {
+    readKeyword<const Keyword extends string>(column: string, keywords: readonly Keyword[]): Keyword {
         const text = normalizeKeyword(this.readText(column));
         return keywords.find(keyword => keyword === text) ?? this.rejectCell(column, 'unknownValue');
     }

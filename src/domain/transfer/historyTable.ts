@@ -31,9 +31,7 @@ interface Header {
 
 const FORMATS = [dusklatchFormat, pleesTrackerFormat, sleepAsAndroidFormat, sleepCycleFormat, foqosFormat];
 
-/** The spaced forms come first: read without the space, their quoted cells would not count as quoted. */
-const DELIMITERS = [', ', '; ', ',', ';', '\t'];
-
+const DELIMITERS = [',', ';', '\t'];
 const HEADER_SEARCH_ROW_COUNT = 50;
 
 function parseHeader(cells: string[], { requiredColumns, optionalColumns }: ImportFormat): Header | null {

@@ -19,21 +19,27 @@ export interface TimeContext {
 
 const DATE_AND_CLOCK = /^(.{6,32}?)(?:T|,? +(?:at )?)(\d\d?:\d\d.{0,32})$/i;
 const CLOCK = /^([01]?\d|2[0-3]):([0-5]\d)(?::([0-5]\d(?:[.,]\d+)?))? ?(?:([ap])\.?m\.?)? ?(.*)$/i;
-const OFFSET = /^(?:Z|UTC|GMT)?(?:([+-])(0?\d|1[0-4])(?::?([0-5]\d))?)?$/i;
+const OFFSET = /^(?:UTC|GMT)?([+-])(0?\d|1[0-4])(?::?([0-5]\d))?$/i;
+const UTC_MARK = /^(Z|UTC|GMT)$/i;
 
 /** Fewer than nine decimals cannot hold a Unix time to the second. */
 const ROUNDED_UNIX_MS = /^\d([.,]\d{1,8})?e\+?12$/i;
 
-const UNIX_MS_RANGE = { min: Date.UTC(1990, 0), max: Date.UTC(2200, 0) };
+const PLAUSIBLE_TIMES = { min: Date.UTC(1990, 0), max: Date.UTC(2200, 0) };
 const SPREADSHEET_EPOCH_MS = Date.UTC(1899, 11, 30);
 
 function isPlausible(timeMs: number): boolean {
-    return timeMs >= UNIX_MS_RANGE.min && timeMs < UNIX_MS_RANGE.max;
+    return timeMs >= PLAUSIBLE_TIMES.min && timeMs < PLAUSIBLE_TIMES.max;
 }
 
 function resolveInZone(writtenMs: number, zone: TimeZone): CellTime {
     const instant = resolveLocalDateTime(toLocalDateTime(writtenMs, 0), zone) + (writtenMs % MINUTE_MS);
     return { instant, offsetMin: zone(instant), writtenMs };
+}
+
+/** A time in UTC says nothing of where the user was, so it is shown in the phone's zone. */
+function resolveUtc(instant: Instant, zone: TimeZone): CellTime {
+    return { instant, offsetMin: zone(instant), writtenMs: instant };
 }
 
 export function resolveAtOffset(writtenMs: number, offsetMin: number): CellTime {
@@ -43,8 +49,7 @@ export function resolveAtOffset(writtenMs: number, offsetMin: number): CellTime 
 /** Reads Unix milliseconds, or a spreadsheet's serial day number. Their plausible ranges do not overlap. */
 function parseNumericTime(value: number, zone: TimeZone): CellTime | null {
     if (isPlausible(value)) {
-        const instant = Math.round(value);
-        return { instant, offsetMin: zone(instant), writtenMs: instant };
+        return resolveUtc(Math.round(value), zone);
     }
     const writtenMs = SPREADSHEET_EPOCH_MS + Math.round((value * DAY_MS) / SECOND_MS) * SECOND_MS;
     return isPlausible(writtenMs) ? resolveInZone(writtenMs, zone) : null;
@@ -61,7 +66,7 @@ function parseClock(text: string): { sinceMidnightMs: number; offsetText: string
 }
 
 function parseOffsetMin(text: string): number | null {
-    const [match, sign, hours = '0', minutes = '0'] = OFFSET.exec(text) ?? [];
+    const [match, sign, hours, minutes = '0'] = OFFSET.exec(text) ?? [];
     if (!match) {
         return null;
     }
@@ -96,6 +101,9 @@ export function parseTime(text: string, { zone, dateOrder }: TimeContext): CellT
     const writtenMs = midnightMs + clock.sinceMidnightMs;
     if (clock.offsetText === '') {
         return resolveInZone(writtenMs, zone);
+    }
+    if (UTC_MARK.test(clock.offsetText)) {
+        return resolveUtc(writtenMs, zone);
     }
     const offsetMin = parseOffsetMin(clock.offsetText);
     return offsetMin === null ? null : resolveAtOffset(writtenMs, offsetMin);
