@@ -51,7 +51,7 @@ export const HEALTH_MEASURE_TEXT: Record<HealthMeasure, { label: string; formatV
     hrvSdnnMs: { label: 'HRV (SDNN)', formatValue: value => `${Math.round(value)} ms` },
     hrvRmssdMs: { label: 'HRV (RMSSD)', formatValue: value => `${Math.round(value)} ms` },
     spo2Pct: { label: 'Blood oxygen', formatValue: value => `${formatDecimal(value, 1)}%` },
-    respRate: { label: 'Respiratory rate', formatValue: value => `${formatDecimal(value, 1)} a min` },
+    respRate: { label: 'Respiratory rate', formatValue: value => `${formatDecimal(value, 1)} per min` },
 };
 
 /** Drops trailing zeros: "87.5", not "87.50". */

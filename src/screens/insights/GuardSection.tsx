@@ -19,17 +19,23 @@ function formatDuration(durationMs: number): string {
     return formatMinutes(durationMs / MINUTE_MS);
 }
 
+function hasUnconfirmedTime({ unconfirmedMs }: GuardSummary): boolean {
+    return unconfirmedMs >= MINUTE_MS;
+}
+
+/** The share leaves unconfirmed time out, so it is never shown without that time. */
+function formatSummary(guard: GuardSummary): string {
+    const protection = [
+        guard.protectedPct !== null && `${guard.protectedPct}% protected`,
+        hasUnconfirmedTime(guard) && `${formatDuration(guard.unconfirmedMs)} unconfirmed`,
+    ].filter(Boolean);
+    const counts = `${formatCount(guard.unlockAttempts, 'unlock attempt')} · ${formatCount(guard.pauseCount, 'pause')}`;
+    return protection.length === 0 ? counts : `${protection.join(' · ')}\n${counts}`;
+}
+
 const GuardSection: React.FC<GuardSectionProps> = ({ guard }) => {
     const { protectedPct, shieldedMs, knownMs, unconfirmedMs, unlockAttempts, pauseCount } = guard;
     const hasShare = protectedPct !== null;
-    const hasUnconfirmedTime = unconfirmedMs >= MINUTE_MS;
-    // The share leaves unconfirmed time out, so it is never shown without that time.
-    const summaryParts = [
-        hasShare && `${protectedPct}% protected`,
-        hasUnconfirmedTime && `${formatDuration(unconfirmedMs)} unconfirmed`,
-        formatCount(unlockAttempts, 'unlock attempt'),
-        formatCount(pauseCount, 'pause'),
-    ];
     const share = {
         label: 'Planned time protected',
         value: hasShare ? `${protectedPct}%` : NO_DATA,
@@ -40,16 +46,16 @@ const GuardSection: React.FC<GuardSectionProps> = ({ guard }) => {
         { label: 'Pauses', value: String(pauseCount) },
     ];
     return (
-        <FoldingSection icon="shield" title="Guard" summary={summaryParts.filter(Boolean).join(' · ')}>
+        <FoldingSection icon="shield" title="Guard" summary={formatSummary(guard)}>
             <Column>
                 <MeterList label="Protection" meters={[share]} color="positive" />
                 <Caption>
                     {hasShare
-                        ? `Your phone confirmed the shield for ${formatDuration(shieldedMs)} of ${formatDuration(knownMs)}.`
+                        ? `Shield confirmed for ${formatDuration(shieldedMs)} of ${formatDuration(knownMs)}`
                         : 'This appears once your phone has reported on a protected session.'}
                 </Caption>
             </Column>
-            {hasUnconfirmedTime && (
+            {hasUnconfirmedTime(guard) && (
                 <InlineNotice
                     text={`${formatDuration(unconfirmedMs)} is left out, because your phone didn't report whether the shield was up.`}
                 />

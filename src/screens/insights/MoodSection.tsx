@@ -26,13 +26,13 @@ function listMoodMeters(sleepDays: readonly SleepDay[]): Meter[] {
 const MoodSection: React.FC<MoodSectionProps> = ({ sleepDays }) => {
     const mood = averageValues(sleepDays.map(day => day.moodRating));
     const summary = mood
-        ? `${formatDecimal(mood.mean, 1)} of ${MOOD_RATING.max} over ${formatNights(mood.count)}`
+        ? `Average mood ${formatDecimal(mood.mean, 1)} of ${MOOD_RATING.max} · ${formatNights(mood.count)}`
         : 'No rated nights';
     return (
         <FoldingSection icon="mood" title="Mood and sleep" summary={summary}>
             <AppText color="secondary">
                 {mood
-                    ? 'How long you slept, on average, before each mood.'
+                    ? 'Your average night for each mood'
                     : 'Rate a night when it ends, or later in History, to see your mood beside its length.'}
             </AppText>
             {mood && <MeterList label="Sleep by mood" meters={listMoodMeters(sleepDays)} />}

@@ -38,7 +38,7 @@ const SleepCard: React.FC<SleepCardProps> = ({ period, sleepDays }) => {
                 <CenteredMessage
                     icon="night"
                     title="No sleep recorded"
-                    message="Nights and naps appear here on the day you wake. An evening sleep counts for the next day.">
+                    message="Finish a night or a nap, or add one you missed. An evening sleep counts for the next day.">
                     <PillButton icon="add" label="Add a sleep" onPress={() => navigation.navigate('AddSleep')} />
                 </CenteredMessage>
             </BorderedCard>

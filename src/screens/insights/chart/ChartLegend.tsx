@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import Svg from 'react-native-svg';
 import AppText from '../../../components/AppText';
 import Row from '../../../components/Row';
-import { space } from '../../../theme';
 import type { ChartColumn } from './chartModel';
 import { SERIES, type SeriesName } from './series';
 import SeriesShape from './SeriesShape';
@@ -22,17 +21,11 @@ const ChartLegend: React.FC<ChartLegendProps> = ({ columns }) => {
     }
     const orderedSeries = (Object.keys(SERIES) as SeriesName[]).filter(series => drawnSeries.has(series));
     return (
-        <Row aria-hidden wrap gap="md" style={styles.legend}>
+        <Row aria-hidden wrap style={styles.legend}>
             {orderedSeries.map(series => (
                 <Row key={series} gap="xs">
                     <Svg width={SWATCH_SIZE} height={SWATCH_SIZE}>
-                        <SeriesShape
-                            series={series}
-                            centerX={SWATCH_SIZE / 2}
-                            y={SERIES[series].shape === 'dot' ? SWATCH_SIZE / 2 : 0}
-                            width={SWATCH_SIZE}
-                            height={SWATCH_SIZE}
-                        />
+                        <SeriesShape series={series} x={0} y={0} width={SWATCH_SIZE} height={SWATCH_SIZE} />
                     </Svg>
                     <AppText variant="caption" color="secondary">
                         {SERIES[series].label}
@@ -44,7 +37,7 @@ const ChartLegend: React.FC<ChartLegendProps> = ({ columns }) => {
 };
 
 const styles = StyleSheet.create({
-    legend: { justifyContent: 'center', rowGap: space.xs },
+    legend: { justifyContent: 'center' },
 });
 
 export default ChartLegend;

@@ -19,7 +19,7 @@ interface ChartMarksProps {
     width: number;
 }
 
-/** The grid lines and every bar and dot of a chart. */
+/** The grid lines and the bars of a chart. */
 const ChartMarks: React.FC<ChartMarksProps> = ({ model: { columns, axis }, width }) => {
     const { colors } = usePalette();
     const columnWidth = width / columns.length;
@@ -37,7 +37,7 @@ const ChartMarks: React.FC<ChartMarksProps> = ({ model: { columns, axis }, width
                     <SeriesShape
                         key={`${columnIndex}-${series}`}
                         series={series}
-                        centerX={(columnIndex + 0.5) * columnWidth}
+                        x={(columnIndex + 0.5) * columnWidth - barWidth / 2}
                         y={Math.min(getY(from), getY(to))}
                         width={barWidth}
                         height={Math.abs(getY(to) - getY(from)) - STACK_GAP}

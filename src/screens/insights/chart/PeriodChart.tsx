@@ -1,8 +1,10 @@
 import React, { useState } from 'react';
+import AppText from '../../../components/AppText';
 import Column from '../../../components/Column';
-import FactRow from '../../../components/FactRow';
+import { formatNights } from '../../../constants/insightsText';
 import type { Period } from '../../../domain/insights/period';
 import { useFormatter, useToday } from '../../../hooks/useTime';
+import Caption from '../parts/Caption';
 import Disclosure from '../parts/Disclosure';
 import FactList, { type Fact } from '../parts/FactList';
 import ChartLegend from './ChartLegend';
@@ -28,10 +30,13 @@ const PeriodChart: React.FC<PeriodChartProps> = ({ subject, period, model }) => 
     const selectedColumn = columns[selectedIndex];
     const columnUnit = period.kind === 'year' ? 'month' : 'day';
     const title = `${subject} by ${columnUnit}`;
-    const toFact = ({ range, description }: ChartColumn): Fact => ({
-        label: formatDate(range.first, columnUnit === 'month' ? 'monthYear' : 'weekdayDayMonth'),
-        value: description,
-    });
+    const toFact = ({ range, description, nightCount }: ChartColumn): Fact => {
+        if (columnUnit === 'day') {
+            return { label: formatDate(range.first), value: description };
+        }
+        const coverage = nightCount ? `, average of ${formatNights(nightCount)}` : '';
+        return { label: formatDate(range.first, 'monthYear') + coverage, value: description };
+    };
     const hasBegun = ({ range, marks }: ChartColumn): boolean => range.first <= today || marks.length > 0;
 
     return (
@@ -44,7 +49,7 @@ const PeriodChart: React.FC<PeriodChartProps> = ({ subject, period, model }) => 
                 onSelect={index => setSelection({ period, index })}
             />
             <ChartLegend columns={columns} />
-            <Column role="status">{selectedColumn && <FactRow {...toFact(selectedColumn)} />}</Column>
+            {selectedColumn && <Readout {...toFact(selectedColumn)} />}
             <Disclosure
                 label={title}
                 renderContent={() => <FactList label={title} facts={columns.filter(hasBegun).map(toFact)} />}
@@ -52,5 +57,12 @@ const PeriodChart: React.FC<PeriodChartProps> = ({ subject, period, model }) => 
         </Column>
     );
 };
+
+const Readout: React.FC<Fact> = ({ label, value }) => (
+    <Column accessible role="status" gap="none">
+        <Caption>{label}</Caption>
+        <AppText variant="bodyStrong">{value}</AppText>
+    </Column>
+);
 
 export default PeriodChart;

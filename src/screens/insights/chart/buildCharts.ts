@@ -29,15 +29,7 @@ function buildColumns<Item extends { date: LocalDate }>(
     });
 }
 
-/** A year's columns are monthly averages, which say how many nights they cover. */
-function describeSleepColumn(figures: string, period: Period, nightCount: number | undefined): string {
-    if (period.kind !== 'year') {
-        return figures;
-    }
-    return nightCount ? `${figures}, on average over ${formatNights(nightCount)}` : `${figures}, on average`;
-}
-
-/** Health sleep is a dot over the stacked sessions, because both measure the same night. */
+/** Sessions are stacked. Health sleep starts from zero again, because both measure the same night. */
 function listSleepMarks(days: readonly SleepDay[]): ChartMark[] {
     const sessionMin = averageSessionSleep(days);
     const marks: ChartMark[] = [];
@@ -53,7 +45,7 @@ export function buildSleepChart(period: Period, sleepDays: readonly SleepDay[]):
     const columns = buildColumns(period, sleepDays, days => {
         const marks = listSleepMarks(days);
         const figures = marks.map(({ series, from, to }) => `${SERIES[series].label} ${formatMinutes(to - from)}`);
-        return { marks, description: describeSleepColumn(figures.join(' · '), period, averageSleep(days)?.count) };
+        return { marks, description: figures.join(' · '), nightCount: averageSleep(days)?.count };
     });
     return { columns, axis: createDurationAxis(columns) };
 }
@@ -70,7 +62,8 @@ export function buildBedtimeChart(period: Period, sleepDays: readonly SleepDay[]
         const to = from + wrapMinutes(times.wakeMinute - times.bedtimeMinute);
         return {
             marks: [{ series: 'night', from, to }],
-            description: describeSleepColumn(`${formatTime(from)}–${formatTime(to)}`, period, times.nightCount),
+            description: `${formatTime(from)}–${formatTime(to)}`,
+            nightCount: times.nightCount,
         };
     });
     return { columns, axis: createClockAxis(columns, formatTime) };

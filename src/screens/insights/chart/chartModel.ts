@@ -2,7 +2,7 @@ import type { DateRange } from '../../../domain/insights/period';
 import { formatMinutes } from '../../../domain/time/format';
 import type { SeriesName } from './series';
 
-/** A bar between two axis values. A dot is drawn at `to`. */
+/** A bar between two axis values. */
 export interface ChartMark {
     series: SeriesName;
     from: number;
@@ -15,6 +15,8 @@ export interface ChartColumn {
     marks: ChartMark[];
     /** The text equivalent of `marks`. */
     description: string;
+    /** How many nights the column covers, where it is an average. */
+    nightCount?: number;
 }
 
 export interface ChartAxis {
@@ -63,7 +65,7 @@ function listValues(columns: readonly ChartColumn[]): number[] {
 export function createDurationAxis(columns: readonly ChartColumn[]): ChartAxis {
     const maxValue = Math.max(...listValues(columns));
     const stepMin = maxValue <= 60 ? QUARTER_HOUR_MIN : chooseHourStep(maxValue);
-    return createAxis(listTicks(0, maxValue, stepMin).reverse(), formatMinutes);
+    return createAxis(listTicks(0, maxValue, stepMin).reverse(), value => (value === 0 ? '0' : formatMinutes(value)));
 }
 
 /** Times of day, running downwards as in a calendar. */

@@ -1,5 +1,5 @@
 import React from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import Column from '../../../components/Column';
 import FactRow from '../../../components/FactRow';
@@ -30,8 +30,8 @@ const MeterList: React.FC<MeterListProps> = ({ label, meters, color = 'accent', 
             {meters.map(({ fraction, ...fact }, index) => (
                 <Column key={index} role="listitem" gap="xs">
                     <FactRow {...fact} />
-                    <View aria-hidden>
-                        <Svg width="100%" height={BAR.height}>
+                    <View aria-hidden style={styles.track}>
+                        <Svg width="100%" height={BAR.height} style={StyleSheet.absoluteFill}>
                             <Rect {...BAR} width="100%" fill={colors.border} />
                             <Rect {...BAR} width={`${(fraction * 100).toFixed(1)}%`} fill={colors[color]} />
                         </Svg>
@@ -41,5 +41,9 @@ const MeterList: React.FC<MeterListProps> = ({ label, meters, color = 'accent', 
         </Column>
     );
 };
+
+const styles = StyleSheet.create({
+    track: { height: BAR.height },
+});
 
 export default MeterList;
