@@ -1,3 +1,5 @@
+import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64';
+import { mersenne } from 'pure-rand/generator/mersenne';
 import * as v from 'valibot';
 import { sessionRulesSchema, type SessionType } from '../src/domain/routines/routine';
 import { createDefaultRoutine } from '../src/domain/routines/templates';
@@ -41,16 +43,6 @@ export interface SampleOptions {
     now: Instant;
     zone: TimeZone;
     seed?: number;
-}
-
-/** A Park–Miller generator. Each call returns a number from 0 to 1. */
-function createRandom(seed: number): () => number {
-    const modulus = 2 ** 31 - 1;
-    let state = (seed % (modulus - 1)) + 1;
-    return () => {
-        state = (state * 48271) % modulus;
-        return state / modulus;
-    };
 }
 
 function createSampleSession(
@@ -102,7 +94,8 @@ function createSampleSession(
 
 /** Returns `count` made-up sessions that ended before `now`, newest first. */
 export function createSampleSessions({ count, now, zone, seed = 20270111 }: SampleOptions): FinishedSession[] {
-    const getRandom = createRandom(seed);
+    const generator = mersenne(seed);
+    const getRandom = (): number => uniformFloat64(generator);
     const sessions: FinishedSession[] = [];
     for (let date = toLocalDate(now, zone(now)); sessions.length < count; date = shiftDate(date, -1)) {
         const slots = DAILY_SLOTS.filter(({ frequency }) => getRandom() < frequency);

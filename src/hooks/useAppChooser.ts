@@ -31,7 +31,7 @@ export function useAppChooser(): AppChooser {
     };
 
     const chooseApps: AppChooser['chooseApps'] = async request => {
-        if (!(await askPermission('screenTime', request))) {
+        if (!(await askPermission('screenTime', { pickRequest: request }))) {
             return;
         }
         if (appCatalog) {

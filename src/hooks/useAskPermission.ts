@@ -8,19 +8,25 @@ import { useAppStore } from './storeHooks';
 import { useDialogs } from './useDialogs';
 import { useRootNavigation } from './useRootNavigation';
 
+interface AskOptions {
+    /** The control that was pressed has already said why the permission is needed. */
+    isExplained?: boolean;
+    pickRequest?: PickRequest;
+}
+
 /**
  * Explains a permission, asks for it, and resolves with whether it is granted.
  * Android's screen-time consent is a screen of its own: the call resolves with false, and that screen continues
  * with `pickRequest`.
  */
-export function useAskPermission(): (name: PermissionName, pickRequest?: PickRequest) => Promise<boolean> {
+export function useAskPermission(): (name: PermissionName, options?: AskOptions) => Promise<boolean> {
     const { dispatch, getState } = useAppStore();
     const { system } = useDevice();
     const { askConfirmation } = useDialogs();
     const navigation = useRootNavigation();
     const showToast = useShowToast();
 
-    return async (name, pickRequest) => {
+    return async (name, { isExplained, pickRequest } = {}) => {
         const stateBefore = getState().device[name];
         if (stateBefore === 'authorized') {
             return true;
@@ -30,14 +36,13 @@ export function useAskPermission(): (name: PermissionName, pickRequest?: PickReq
             return false;
         }
         const { label, reason, settingsPage } = PERMISSION_TEXT[name];
-        if (
-            !(await askConfirmation({
-                title: `Allow ${label.toLowerCase()}?`,
-                message: reason,
-                confirmLabel: 'Continue',
-                cancelLabel: 'Not now',
-            }))
-        ) {
+        const explanation = {
+            title: `Allow ${label.toLowerCase()}?`,
+            message: reason,
+            confirmLabel: 'Continue',
+            cancelLabel: 'Not now',
+        };
+        if (!isExplained && !(await askConfirmation(explanation))) {
             return false;
         }
 

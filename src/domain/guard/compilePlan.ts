@@ -39,7 +39,7 @@ export function compilePlan(forecast: Forecast, anchor: ClockReading, now: Insta
     return {
         plan: { live: compileLiveWindow(forecast, anchor, now), scheduled, wakeUps: [...wakeUps.values()] },
         isTruncated: truncatedAt !== null,
-        expiresAt: scheduled.length > 0 ? (truncatedAt ?? forecast.horizon) : null,
+        expiresAt: truncatedAt ?? forecast.horizon,
     };
 }
 

@@ -1,6 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
+import { requiresTag } from '../tags/tagRules';
 import { formatLocalDate, type LocalDate } from '../time/calendar';
 import type { Interval } from '../time/interval';
 import { DAY_MS, type Instant, MINUTE_MS, MINUTES_PER_DAY } from '../time/units';
@@ -25,6 +26,10 @@ export interface Occurrence extends Interval {
 
 export function isSchedule(routine: Routine): routine is Schedule {
     return routine.mode === 'schedule';
+}
+
+export function startsAutomatically(routine: Routine): boolean {
+    return isSchedule(routine) && routine.enabled && !requiresTag(routine, 'start');
 }
 
 /** The wall-clock length. Equal times are 24 hours apart. */

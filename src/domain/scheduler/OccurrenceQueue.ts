@@ -44,7 +44,7 @@ export class OccurrenceQueue {
             if (other.windDownStart >= end.at) {
                 break;
             }
-            if (other.end > from && other.start < end.at && requiresTag(other.routine, 'stop')) {
+            if (other.end > from && Math.max(from, other.start) < end.at && requiresTag(other.routine, 'stop')) {
                 end = { at: Math.max(from, other.start), reason: 'preempted' };
             }
         }

@@ -1,6 +1,6 @@
 import type { AuthorizationState } from '../guard/authorization';
 import type { GuardEvent } from '../guard/events';
-import { compareOccurrences, createOccurrence, type Occurrence } from '../routines/occurrences';
+import type { Occurrence } from '../routines/occurrences';
 import type { Routine } from '../routines/routine';
 import { type FinishedSession, getGuardKey, getSessionRef, type LiveSession } from '../sessions/session';
 import { createLiveSession } from '../sessions/start';
@@ -9,15 +9,13 @@ import { advancePhase, applyClockJump, finishSession, recordGuardEvent } from '.
 import { type ClockReading, hasRebooted, measureClockJump } from '../time/clockReading';
 import { HOUR_MS, type Instant } from '../time/units';
 import type { TimeZone } from '../time/zone';
-import { listAutomaticOccurrences, markTaken, reconcileCursors } from './cursors';
+import { markTaken, reconcileCursors } from './cursors';
+import { listDueOccurrences } from './dueOccurrences';
 import { OccurrenceQueue } from './OccurrenceQueue';
-import { PLAN_HORIZON_MS, type SchedulerState } from './schedulerState';
+import type { SchedulerState } from './schedulerState';
 
 /** With nothing live, `checkedAt` alone is rewritten at most this often. */
 const IDLE_CHECKPOINT_MS = HOUR_MS;
-
-/** The largest difference between two UTC offsets. */
-const MAX_TRAVEL_MS = 26 * HOUR_MS;
 
 export interface SchedulerContext {
     routines: readonly Routine[];
@@ -42,6 +40,9 @@ export interface AdvanceResult extends SchedulerUpdate {
 interface Replay extends Pick<SchedulerState, 'live' | 'anchor' | 'checkedAt' | 'checkedOffsetMin'> {
     context: SchedulerContext;
     queue: OccurrenceQueue;
+    hasZoneChanged: boolean;
+    /** The key of the window that the guard was still following at the reading being replayed. */
+    followedKey: string | null;
     lastTakenByRoutine: Map<string, Occurrence>;
     finishedByGuardKey: Map<string, FinishedSession>;
     lateEvents: GuardEvent[];
@@ -66,18 +67,24 @@ export function advanceScheduler(
         checkedAt: state.checkedAt,
         checkedOffsetMin: state.checkedOffsetMin,
         context,
-        queue: new OccurrenceQueue(listDueOccurrences({ ...state, cursors }, newEvents, context)),
+        queue: new OccurrenceQueue(listDueOccurrences({ ...state, cursors }, routines, newEvents, now, zone)),
+        hasZoneChanged:
+            zone(state.checkedAt) !== state.checkedOffsetMin ||
+            newEvents.some(event => zone(event.clock.wallMs) !== event.utcOffsetMin),
+        followedKey: null,
         lastTakenByRoutine: new Map(),
         finishedByGuardKey: new Map(),
         lateEvents: [],
     };
 
     for (const event of newEvents) {
+        replay.followedKey = event.type === 'lifted' ? null : event.key;
         if (!isBeforeAnchor(event.clock, replay.anchor)) {
             observeClock(replay, event.clock, event.utcOffsetMin);
         }
         applyEvent(replay, event);
     }
+    replay.followedKey = null;
     observeClock(replay, clock, zone(now));
     // After the clock was set back, an occurrence that holds now may still be waiting.
     replay.checkedAt = now;
@@ -118,38 +125,6 @@ function isBeforeAnchor(reading: ClockReading, anchor: ClockReading | null): boo
     return anchor !== null && reading.bootId === anchor.bootId && reading.uptimeMs < anchor.uptimeMs;
 }
 
-/** Lists what the last plan held, in the zone where the guard entered it, and what holds now. */
-function listDueOccurrences(
-    { checkedAt, cursors }: SchedulerState,
-    events: readonly GuardEvent[],
-    { routines, clock, zone }: SchedulerContext,
-): Occurrence[] {
-    const now = clock.wallMs;
-    const horizon = checkedAt + PLAN_HORIZON_MS;
-    const firstEventByKey = new Map<string, GuardEvent>();
-    let latestReading = now;
-    for (const event of events) {
-        firstEventByKey.set(event.key, firstEventByKey.get(event.key) ?? event);
-        latestReading = Math.max(latestReading, event.clock.wallMs);
-    }
-    const listBetween = (start: Instant, end: Instant): Occurrence[] =>
-        listAutomaticOccurrences(routines, cursors, { start, end }, zone);
-    const planned = listBetween(
-        Math.min(checkedAt, now) - MAX_TRAVEL_MS,
-        Math.min(latestReading + MAX_TRAVEL_MS, horizon),
-    );
-    const pastHorizon =
-        now > horizon ? listBetween(now, now).filter(({ windDownStart }) => windDownStart > horizon) : [];
-
-    const resolveInEntryZone = (occurrence: Occurrence): Occurrence => {
-        const event = firstEventByKey.get(occurrence.key);
-        return event && event.utcOffsetMin !== zone(event.clock.wallMs)
-            ? createOccurrence(occurrence.routine, occurrence.date, () => event.utcOffsetMin)
-            : occurrence;
-    };
-    return [...planned.map(resolveInEntryZone), ...pastHorizon].sort(compareOccurrences);
-}
-
 function observeClock(replay: Replay, reading: ClockReading, offsetMin: number): void {
     const jumpMs = replay.anchor ? measureClockJump(replay.anchor, reading) : 0;
     if (jumpMs !== 0) {
@@ -187,11 +162,11 @@ function runUntil(replay: Replay, now: Instant): void {
 }
 
 function advanceLiveSession(replay: Replay, now: Instant): void {
-    const { live, queue, checkedAt } = replay;
+    const { live, queue } = replay;
     if (live === null) {
         return;
     }
-    const end = queue.applyPreemption(live.rules, checkedAt, getOwnEnd(live));
+    const end = queue.applyPreemption(live.rules, getEarliestPreemption(replay, live, now), getOwnEnd(live));
     if (end.at > now) {
         replay.live = advancePhase(live, now);
         return;
@@ -201,6 +176,18 @@ function advanceLiveSession(replay: Replay, now: Instant): void {
     replay.live = null;
     replay.anchor = null;
     replay.checkedAt = end.at;
+}
+
+/** Travel moves a preempting schedule but not a pinned window, so the session lasts as long as the guard followed it. */
+function getEarliestPreemption(
+    { anchor, checkedAt, followedKey, hasZoneChanged }: Replay,
+    live: LiveSession,
+    now: Instant,
+): Instant {
+    if (!hasZoneChanged || anchor === null) {
+        return checkedAt;
+    }
+    return followedKey === getGuardKey(live) ? Infinity : Math.max(checkedAt, now);
 }
 
 /** When the phone changed zone at an unknown time, assumes that it did so after the session. */

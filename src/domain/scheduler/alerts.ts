@@ -1,7 +1,7 @@
 import type { Occurrence } from '../routines/occurrences';
 import type { EndAlert, Routine } from '../routines/routine';
 import { getGuardKey } from '../sessions/session';
-import { type Instant, MINUTE_MS } from '../time/units';
+import { DAY_MS, HOUR_MS, type Instant, MINUTE_MS } from '../time/units';
 import type { TimeZone } from '../time/zone';
 import { listNextOccurrences } from './cursors';
 import type { Forecast } from './forecast';
@@ -10,7 +10,12 @@ import type { RoutineCursor } from './schedulerState';
 // With the plan's expiry notice, these stay under the 64 pending notifications that iOS keeps.
 const REMINDERS_PER_ROUTINE = 14;
 const MAX_REMINDERS = 50;
-const MAX_END_ALERTS = 12;
+const MAX_END_NOTICES = 12;
+
+const MAX_ALARMS = 30;
+
+/** The first that is still ahead applies. */
+const EXPIRY_NOTICE_LEADS_MS = [3 * DAY_MS, HOUR_MS];
 
 export interface Reminder {
     occurrence: Occurrence;
@@ -23,6 +28,14 @@ export interface PlannedEndAlert {
     kind: EndAlert;
     fireAt: Instant;
     isLive: boolean;
+}
+
+export interface AlertPlan {
+    /** Also for a session with an alarm, in case the alarm cannot ring. */
+    endNotices: PlannedEndAlert[];
+    alarms: PlannedEndAlert[];
+    /** When to ask the user to open the app, before the guard's windows or the alarms run out. */
+    expiryNoticeAt: Instant | null;
 }
 
 /** Lists the future reminders, soonest first. */
@@ -50,7 +63,7 @@ export function listReminders(
 }
 
 /** Lists the alerts of the sessions that will run to their end, soonest first. */
-export function listEndAlerts({ live, runs }: Forecast, now: Instant): PlannedEndAlert[] {
+function listEndAlerts({ live, runs }: Forecast, now: Instant): PlannedEndAlert[] {
     const alerts: PlannedEndAlert[] = [];
     if (live?.end.reason === 'elapsed') {
         const { session, end } = live;
@@ -70,5 +83,17 @@ export function listEndAlerts({ live, runs }: Forecast, now: Instant): PlannedEn
             alerts.push({ key, title: routine.name, kind: routine.endAlert, fireAt: end.at, isLive: false });
         }
     }
-    return alerts.filter(({ kind, fireAt }) => kind !== 'none' && fireAt > now).slice(0, MAX_END_ALERTS);
+    return alerts.filter(({ kind, fireAt }) => kind !== 'none' && fireAt > now);
+}
+
+/** `planExpiresAt` is when the guard runs out of windows. */
+export function planAlerts(forecast: Forecast, planExpiresAt: Instant | null, now: Instant): AlertPlan {
+    const endAlerts = listEndAlerts(forecast, now);
+    const alarms = endAlerts.filter(({ kind }) => kind === 'alarm');
+    const expiresAt = Math.min(planExpiresAt ?? -Infinity, alarms[MAX_ALARMS]?.fireAt ?? Infinity);
+    return {
+        endNotices: endAlerts.slice(0, MAX_END_NOTICES),
+        alarms: alarms.slice(0, MAX_ALARMS),
+        expiryNoticeAt: EXPIRY_NOTICE_LEADS_MS.map(leadMs => expiresAt - leadMs).find(instant => instant > now) ?? null,
+    };
 }

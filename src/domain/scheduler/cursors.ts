@@ -1,7 +1,5 @@
-import { iterateOccurrences, listOccurrences, type Occurrence } from '../routines/occurrences';
+import { iterateOccurrences, type Occurrence } from '../routines/occurrences';
 import type { Routine } from '../routines/routine';
-import { requiresTag } from '../tags/tagRules';
-import type { Interval } from '../time/interval';
 import { DAY_MS, type Instant } from '../time/units';
 import { type TimeZone, toLocalDate } from '../time/zone';
 import type { RoutineCursor, SchedulerState } from './schedulerState';
@@ -9,10 +7,20 @@ import type { RoutineCursor, SchedulerState } from './schedulerState';
 /** No early start and no travel takes an occurrence this far ahead. Only a wrong clock does. */
 const MAX_TAKEN_AHEAD_MS = 3 * DAY_MS;
 
-/** Whether `occurrence` has yet to run. */
+function findCursor(cursors: readonly RoutineCursor[], routineId: string): RoutineCursor | undefined {
+    return cursors.find(cursor => cursor.routineId === routineId);
+}
+
+export function isTaken({ routine, date }: Occurrence, cursors: readonly RoutineCursor[]): boolean {
+    return date <= (findCursor(cursors, routine.id)?.lastDate ?? '');
+}
+
+/** Whether `occurrence` may still start by itself. */
 export function isPending(occurrence: Occurrence, cursors: readonly RoutineCursor[]): boolean {
-    const cursor = cursors.find(({ routineId }) => routineId === occurrence.routine.id);
-    return cursor !== undefined && occurrence.start > cursor.armedAt && occurrence.date > (cursor.lastDate ?? '');
+    return (
+        occurrence.start > (findCursor(cursors, occurrence.routine.id)?.armedAt ?? Infinity) &&
+        !isTaken(occurrence, cursors)
+    );
 }
 
 export function markTaken(cursors: readonly RoutineCursor[], { routine, date }: Occurrence): RoutineCursor[] {
@@ -23,7 +31,7 @@ export function markTaken(cursors: readonly RoutineCursor[], { routine, date }: 
 
 /** Call on every save of a routine, so that saving inside its window starts nothing. */
 export function armRoutine(state: SchedulerState, routineId: string, now: Instant): SchedulerState {
-    const lastDate = state.cursors.find(cursor => cursor.routineId === routineId)?.lastDate ?? null;
+    const lastDate = findCursor(state.cursors, routineId)?.lastDate ?? null;
     const otherCursors = state.cursors.filter(cursor => cursor.routineId !== routineId);
     return { ...state, cursors: [...otherCursors, { routineId, armedAt: now, lastDate }] };
 }
@@ -40,7 +48,7 @@ export function reconcileCursors(
 ): RoutineCursor[] {
     const latestDate = toLocalDate(now + MAX_TAKEN_AHEAD_MS, zone(now));
     const reconciled = routines.map(({ id }) => {
-        const cursor = cursors.find(({ routineId }) => routineId === id);
+        const cursor = findCursor(cursors, id);
         if (!cursor || (cursor.lastDate ?? '') > latestDate) {
             return { routineId: id, armedAt: now, lastDate: null };
         }
@@ -51,17 +59,6 @@ export function reconcileCursors(
         : reconciled;
 }
 
-/** Lists the occurrences in `range` that will start by themselves. */
-export function listAutomaticOccurrences(
-    routines: readonly Routine[],
-    cursors: readonly RoutineCursor[],
-    range: Interval,
-    zone: TimeZone,
-): Occurrence[] {
-    const automaticRoutines = routines.filter(routine => !requiresTag(routine, 'start'));
-    return listOccurrences(automaticRoutines, range, zone).filter(occurrence => isPending(occurrence, cursors));
-}
-
 /** Returns up to `count` pending occurrences of `routine` that start after `after`. */
 export function listNextOccurrences(
     routine: Routine,
@@ -69,10 +66,9 @@ export function listNextOccurrences(
     { after, count }: { after: Instant; count: number },
     zone: TimeZone,
 ): Occurrence[] {
-    const lastDate = cursors.find(({ routineId }) => routineId === routine.id)?.lastDate ?? '';
     const occurrences: Occurrence[] = [];
     for (const occurrence of iterateOccurrences(routine, after, zone)) {
-        if (occurrence.start > after && occurrence.date > lastDate) {
+        if (occurrence.start > after && !isTaken(occurrence, cursors)) {
             occurrences.push(occurrence);
         }
         if (occurrences.length === count) {

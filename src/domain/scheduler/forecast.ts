@@ -1,10 +1,10 @@
-import { listOccurrences, type Occurrence } from '../routines/occurrences';
+import { listOccurrences, type Occurrence, startsAutomatically } from '../routines/occurrences';
 import type { Routine } from '../routines/routine';
 import type { LiveSession } from '../sessions/session';
 import { getOwnEnd, getPhaseEnd, getUnlockDeadline, type SessionEnd } from '../sessions/timing';
 import { type Instant, MINUTES_PER_DAY } from '../time/units';
 import { resolveLocalDateTime, type TimeZone, toLocalDate } from '../time/zone';
-import { listAutomaticOccurrences } from './cursors';
+import { isPending } from './cursors';
 import { OccurrenceQueue } from './OccurrenceQueue';
 import { PLAN_HORIZON_MS, type SchedulerState } from './schedulerState';
 
@@ -20,15 +20,16 @@ export interface Run {
 export interface Forecast {
     live: { session: LiveSession; end: SessionEnd } | null;
     runs: Run[];
-    horizon: Instant;
+    /** Null when no routine starts by itself, so that nothing lies beyond the forecast. */
+    horizon: Instant | null;
 }
 
 export function forecastSessions(state: SchedulerState, routines: readonly Routine[], zone: TimeZone): Forecast {
     const { checkedAt, cursors } = state;
     const horizon = checkedAt + PLAN_HORIZON_MS;
-    const queue = new OccurrenceQueue(
-        listAutomaticOccurrences(routines, cursors, { start: checkedAt, end: horizon }, zone),
-    );
+    const schedules = routines.filter(startsAutomatically);
+    const occurrences = listOccurrences(schedules, { start: checkedAt, end: horizon }, zone);
+    const queue = new OccurrenceQueue(occurrences.filter(occurrence => isPending(occurrence, cursors)));
     const live = state.live && {
         session: state.live,
         end: queue.applyPreemption(state.live.rules, checkedAt, getOwnEnd(state.live)),
@@ -41,7 +42,7 @@ export function forecastSessions(state: SchedulerState, routines: readonly Routi
         runs.push({ occurrence, freeAt, end });
         freeAt = end.at;
     }
-    return { live, runs, horizon };
+    return { live, runs, horizon: schedules.length > 0 ? horizon : null };
 }
 
 /** The next instant at which a session changes by itself, or the date does. */

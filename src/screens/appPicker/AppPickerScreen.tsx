@@ -6,6 +6,8 @@ import PillButton from '../../components/PillButton';
 import Row from '../../components/Row';
 import ScreenShell from '../../components/ScreenShell';
 import { formatSelection } from '../../constants/routineText';
+import type { SelectionContent } from '../../device/AppCatalog';
+import { parseWebsiteHost } from '../../domain/guard/website';
 import { useAppChooser } from '../../hooks/useAppChooser';
 import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
 import type { RootScreenProps } from '../../types/navigation';
@@ -23,13 +25,33 @@ const AppPickerScreen: React.FC<RootScreenProps<'AppPicker'>> = ({ navigation, r
         route.params.currentToken,
     );
     const [tab, setTab] = useState<keyof typeof TAB_LABELS>('apps');
-    const allowLeaving = useDiscardPrompt(isEdited);
+    const [address, setAddress] = useState('');
+    const [refusedAddress, setRefusedAddress] = useState<string | null>(null);
+    const allowLeaving = useDiscardPrompt(isEdited || address !== '');
     const { packageNames, categories, domains } = selection;
 
+    /** Returns the selection with the typed address added, or null when that is no address. */
+    const addTypedWebsite = (): SelectionContent | null => {
+        const host = parseWebsiteHost(address);
+        if (host === null) {
+            setRefusedAddress(address);
+            setTab('websites');
+            return null;
+        }
+        const extended = { ...selection, domains: [...new Set([...domains, host])] };
+        updateSelection(extended);
+        setAddress('');
+        setRefusedAddress(null);
+        return extended;
+    };
+
     const finishPicking = async (): Promise<void> => {
-        const token = await saveSelection();
-        allowLeaving();
-        await deliverSelection(token, route.params);
+        const content = address.trim() === '' ? selection : addTypedWebsite();
+        if (content) {
+            const token = await saveSelection(content);
+            allowLeaving();
+            await deliverSelection(token, route.params);
+        }
     };
 
     const footer = load.status === 'ready' && (
@@ -53,7 +75,15 @@ const AppPickerScreen: React.FC<RootScreenProps<'AppPicker'>> = ({ navigation, r
             {isAppListShown && <AppList {...listProps} header={header} />}
             {load.status === 'ready' ? !isAppListShown && header : <PendingContent load={load} subject="your apps" />}
             {tab === 'categories' && <CategoryList {...listProps} />}
-            {tab === 'websites' && <WebsiteList {...listProps} />}
+            {tab === 'websites' && (
+                <WebsiteList
+                    {...listProps}
+                    address={address}
+                    hasError={address === refusedAddress}
+                    onChangeAddress={setAddress}
+                    onAdd={addTypedWebsite}
+                />
+            )}
         </ScreenShell>
     );
 };

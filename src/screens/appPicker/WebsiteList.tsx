@@ -1,4 +1,4 @@
-import React, { useState } from 'react';
+import React from 'react';
 import AppText from '../../components/AppText';
 import Column from '../../components/Column';
 import InlineNotice from '../../components/InlineNotice';
@@ -7,39 +7,42 @@ import LineIcon from '../../components/LineIcon';
 import PillButton from '../../components/PillButton';
 import RoundButton from '../../components/RoundButton';
 import Row from '../../components/Row';
-import { parseWebsiteHost } from '../../domain/guard/website';
 import { toggleItem } from '../../utils/arrays';
 import type { SelectionListProps } from './useSelectionDraft';
 
-const WebsiteList: React.FC<SelectionListProps> = ({ apps, selection: { domains }, onChange }) => {
-    const [address, setAddress] = useState('');
-    const [error, setError] = useState<string>();
+interface WebsiteListProps extends SelectionListProps {
+    /** The address being typed. */
+    address: string;
+    hasError: boolean;
+    onChangeAddress: (address: string) => void;
+    onAdd: () => void;
+}
+
+const WebsiteList: React.FC<WebsiteListProps> = ({
+    apps,
+    selection: { domains },
+    onChange,
+    address,
+    hasError,
+    onChangeAddress,
+    onAdd,
+}) => {
     const unsupportedBrowsers = apps.filter(app => app.isUnsupportedBrowser).map(({ label }) => label);
-
-    const addWebsite = (): void => {
-        const host = parseWebsiteHost(address);
-        setError(host === null ? 'Enter an address such as example.com' : undefined);
-        if (host !== null) {
-            onChange({ domains: [...new Set([...domains, host])] });
-            setAddress('');
-        }
-    };
-
     return (
         <>
             <InputField
                 label="Website"
                 placeholder="example.com"
                 hint="Its subdomains are shielded too."
-                error={error}
+                error={hasError ? 'Enter an address such as example.com' : undefined}
                 value={address}
-                onChangeText={setAddress}
-                onSubmitEditing={addWebsite}
+                onChangeText={onChangeAddress}
+                onSubmitEditing={onAdd}
                 inputMode="url"
                 autoCapitalize="none"
                 autoCorrect={false}
             />
-            <PillButton icon="add" label="Add website" onPress={addWebsite} />
+            <PillButton icon="add" label="Add website" onPress={onAdd} />
             <Column gap="none">
                 {domains.map(domain => (
                     <Row key={domain} gap="md">

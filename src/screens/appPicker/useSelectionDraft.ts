@@ -16,7 +16,7 @@ export interface SelectionDraft extends LoadState, Omit<SelectionListProps, 'onC
     isEdited: boolean;
     updateSelection: SelectionListProps['onChange'];
     /** Resolves with the new token. */
-    saveSelection: () => Promise<string>;
+    saveSelection: (content: SelectionContent) => Promise<string>;
 }
 
 export function useSelectionDraft(currentToken: string | null): SelectionDraft {
@@ -53,6 +53,6 @@ export function useSelectionDraft(currentToken: string | null): SelectionDraft {
         selection,
         isEdited: edited !== null,
         updateSelection: fields => setEdited({ ...selection, ...fields }),
-        saveSelection: () => appCatalog.saveSelection(selection),
+        saveSelection: content => appCatalog.saveSelection(content),
     };
 }

@@ -38,12 +38,12 @@ const ReadinessCard: React.FC<ReadinessCardProps> = ({ upcoming }) => {
 
     const chooseRoutineApps = ({ id }: Routine): Promise<void> => chooseApps({ routineId: id, currentToken: null });
     const fixes: Record<ReadinessProblem, (routine: Routine) => unknown> = {
-        noAccess: () => askPermission('screenTime'),
+        noAccess: () => askPermission('screenTime', { isExplained: true }),
         noSelection: chooseRoutineApps,
         selectionLost: chooseRoutineApps,
         guardFailed: () => dispatch(refreshApp()),
-        notificationsOff: () => askPermission('notifications'),
-        alarmsOff: () => askPermission('alarms'),
+        notificationsOff: () => askPermission('notifications', { isExplained: true }),
+        alarmsOff: () => askPermission('alarms', { isExplained: true }),
         nfcOff: () => system.openSettings('nfc'),
     };
     return (

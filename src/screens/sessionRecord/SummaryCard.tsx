@@ -7,6 +7,7 @@ import SessionHeadline from '../../components/SessionHeadline';
 import StatusChip from '../../components/StatusChip';
 import { SESSION_TYPE_LABELS } from '../../constants/labels';
 import { END_REASON_LABELS, listSessionMarks } from '../../constants/sessionText';
+import { getShieldToken } from '../../domain/guard/shieldStatus';
 import type { FinishedSession } from '../../domain/sessions/session';
 import { formatMinutes } from '../../domain/time/format';
 import { MINUTE_MS } from '../../domain/time/units';
@@ -17,6 +18,14 @@ interface SummaryCardProps {
 
 function formatClockJump({ deltaMs }: FinishedSession['clockJumps'][number]): string {
     return `${formatMinutes(Math.abs(deltaMs) / MINUTE_MS)} ${deltaMs > 0 ? 'forward' : 'back'}`;
+}
+
+function formatShieldOutcome({ shieldApplied, rules, authStateAtStart, origin, state }: FinishedSession): string {
+    const wasLeftToGuard = origin === 'schedule' && state === 'completed' && authStateAtStart === 'authorized';
+    if (shieldApplied) {
+        return 'Applied';
+    }
+    return wasLeftToGuard && rules && getShieldToken(rules) ? 'Not confirmed' : 'Not applied';
 }
 
 const SummaryCard: React.FC<SummaryCardProps> = ({ session }) => {
@@ -36,7 +45,7 @@ const SummaryCard: React.FC<SummaryCardProps> = ({ session }) => {
             <Divider />
             <FactRow label="Type" value={SESSION_TYPE_LABELS[session.type]} />
             {endReason && <FactRow label="Ended" value={END_REASON_LABELS[endReason]} />}
-            {hasGuardFacts && <FactRow label="Shield" value={session.shieldApplied ? 'Applied' : 'Not applied'} />}
+            {hasGuardFacts && <FactRow label="Shield" value={formatShieldOutcome(session)} />}
             {hasGuardFacts && <FactRow label="Unlock attempts" value={String(session.unlockAttempts)} />}
             {pauseCount > 0 && (
                 <FactRow label="Pauses" value={`${pauseCount} · ${formatMinutes(pausedTotalSec / 60)}`} />

@@ -7,6 +7,7 @@ import { appStateChanged } from '../slices/appSlice';
 import { deviceStateRead } from '../slices/deviceSlice';
 import { changesApplied } from '../slices/events';
 import { recountLastNight } from '../sync/syncMotion';
+import { forgetUnusedSelections } from '../sync/syncSelections';
 import { readDeviceState } from './permissionActions';
 
 /** Reads the core records, then catches up. After a failed read it writes nothing and leaves the guard as it is. */
@@ -21,6 +22,7 @@ export function launchApp(): AppThunk {
         }
         dispatch(appStateChanged({ loadStatus: 'ready' }));
         await dispatch(refreshApp());
+        dispatch(enqueueEffects(forgetUnusedSelections()));
     };
 }
 

@@ -1,25 +1,20 @@
 import { formatReminderBody, PLAN_EXPIRY_NOTICE, SESSION_END_BODY } from '../../constants/notificationText';
 import type { Alarm } from '../../device/Alarms';
 import type { LocalNotification } from '../../device/Reminders';
-import { listEndAlerts, listReminders } from '../../domain/scheduler/alerts';
-import { DAY_MS, HOUR_MS, type Instant } from '../../domain/time/units';
+import { listReminders, planAlerts } from '../../domain/scheduler/alerts';
+import type { Instant } from '../../domain/time/units';
 import { toLocalDateTime } from '../../domain/time/zone';
 import { groupBy } from '../../utils/arrays';
 import type { AppThunk } from '../createStore';
 import { type Outlook, sendIfChanged } from '../runtime';
 import { selectFormatter } from '../selectors';
 
-const EXPIRY_NOTICE_LEADS_MS = [3 * DAY_MS, HOUR_MS];
-
 function listNotices({ forecast, expiresAt }: Outlook, now: Instant): LocalNotification[] {
-    const endNotices = listEndAlerts(forecast, now).map(({ key, title, fireAt }) => ({
-        id: `end:${key}`,
-        title,
-        body: SESSION_END_BODY,
-        fireAt,
-    }));
-    const fireAt = EXPIRY_NOTICE_LEADS_MS.map(leadMs => (expiresAt ?? 0) - leadMs).find(instant => instant > now);
-    return fireAt === undefined ? endNotices : [...endNotices, { id: 'planExpiry', ...PLAN_EXPIRY_NOTICE, fireAt }];
+    const { endNotices, expiryNoticeAt } = planAlerts(forecast, expiresAt, now);
+    return [
+        ...endNotices.map(({ key, title, fireAt }) => ({ id: `end:${key}`, title, body: SESSION_END_BODY, fireAt })),
+        ...(expiryNoticeAt === null ? [] : [{ id: 'planExpiry', ...PLAN_EXPIRY_NOTICE, fireAt: expiryNoticeAt }]),
+    ];
 }
 
 export function syncNotifications(outlook: Outlook): AppThunk {
@@ -52,21 +47,21 @@ export function syncNotifications(outlook: Outlook): AppThunk {
     };
 }
 
-export function syncAlarms({ forecast }: Outlook): AppThunk {
+export function syncAlarms({ forecast, expiresAt }: Outlook): AppThunk {
     return async (_dispatch, getState, runtime) => {
         const { alarms, clock } = runtime.device;
         if (getState().device.alarms !== 'authorized') {
             return;
         }
         const zone = clock.getZone();
-        const due = listEndAlerts(forecast, clock.getReading().wallMs)
-            .filter(({ kind }) => kind === 'alarm')
-            .map(({ key, title, fireAt, isLive }): Alarm => ({
+        const due = planAlerts(forecast, expiresAt, clock.getReading().wallMs).alarms.map(
+            ({ key, title, fireAt, isLive }): Alarm => ({
                 id: key,
                 title,
                 fireAt,
                 localTime: isLive ? null : toLocalDateTime(fireAt, zone(fireAt)),
-            }));
+            }),
+        );
         await sendIfChanged(runtime, 'alarms', due, () => alarms.setAlarms(due));
     };
 }
