@@ -32,7 +32,7 @@ module.exports = {
     root: true,
     extends: '@react-native',
     plugins: ['import'],
-    ignorePatterns: ['android/', 'ios/', 'build/', '!.*.js'],
+    ignorePatterns: ['/android/', '/ios/', '/build/', '!.*.js'],
     settings: { 'import/resolver': { node: { extensions: ['.js', '.ts', '.tsx'] } } },
     rules: {
         'no-console': 'error',
