@@ -20,7 +20,6 @@ function findChromium(): string {
 const port = Number(process.env.PREVIEW_PORT ?? 4173);
 const baseURL = `http://127.0.0.1:${port}`;
 
-// Runs on different ports share no files, so they can run at the same time.
 const outputDirectory = path.join(__dirname, 'build', `browser-${port}`);
 const viteOptions = `--config dev/vite.config.mts --outDir "${path.join(outputDirectory, 'preview')}" --logLevel error`;
 

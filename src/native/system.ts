@@ -1,5 +1,5 @@
 import notifee from '@notifee/react-native';
-import { AppState, Linking } from 'react-native';
+import { Appearance, AppState, Linking } from 'react-native';
 import { getSdkStatus, openHealthConnectSettings, SdkAvailabilityStatus } from 'react-native-health-connect';
 import { getLocales, uses24HourClock } from 'react-native-localize';
 import type { SettingsPage, System } from '../device/System';
@@ -39,6 +39,7 @@ export function createSystem(platform: System['platform']): System {
             });
             return () => subscription.remove();
         },
+        setColorScheme: scheme => Appearance.setColorScheme(scheme),
         openSettings(page) {
             const openPage = SETTINGS_OPENERS[platform][page];
             // Not every phone has every settings page.

@@ -1,13 +1,15 @@
+import { Platform } from 'react-native';
 import type { SettingsPage, System } from '../../src/device/System';
+import type { Settings } from '../../src/domain/settings/settings';
 import type { RegionalSettings } from '../../src/domain/time/format';
 import { Emitter } from './Emitter';
-import type { Platform } from './PhoneContext';
 import { Prompt } from './Prompt';
 import { StateHolder } from './StateHolder';
 
 interface SystemState {
     regionalSettings: RegionalSettings;
     isInForeground: boolean;
+    colorScheme?: Settings['theme'];
     /** Oldest first. */
     openedPages: SettingsPage[];
 }
@@ -30,6 +32,10 @@ export class SystemStandIn extends StateHolder<SystemState> implements System {
 
     addForegroundListener(listener: () => void) {
         return this.foregroundEvents.addListener(listener);
+    }
+
+    setColorScheme(colorScheme: Settings['theme']) {
+        this.setState({ colorScheme });
     }
 
     async openSettings(page: SettingsPage) {

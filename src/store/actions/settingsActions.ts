@@ -21,7 +21,7 @@ export function deleteAllData(): AppThunk {
     return stopSessionThen(
         () => true,
         () => async (dispatch, _getState, runtime) => {
-            const { guard, files } = runtime.device;
+            const { guard, files, motion } = runtime.device;
             await runtime.repository.clear();
             runtime.unmeasuredSessions = [];
             dispatch(allDataDeleted());
@@ -31,7 +31,7 @@ export function deleteAllData(): AppThunk {
                 await guard.acknowledgeEvents((await guard.readEvents()).map(({ id }) => id));
             };
             await clearGuardLog().finally(() =>
-                Promise.all([guard.forgetSelectionsExcept([]), files.deleteCachedFiles()]),
+                Promise.all([guard.forgetSelectionsExcept([]), files.deleteCachedFiles(), motion.stop([])]),
             );
         },
     );

@@ -50,18 +50,16 @@ export function syncNotifications(outlook: Outlook): AppThunk {
 export function syncAlarms({ forecast, expiresAt }: Outlook): AppThunk {
     return async (_dispatch, getState, runtime) => {
         const { alarms, clock } = runtime.device;
-        if (getState().device.alarms !== 'authorized') {
-            return;
-        }
+        const isAllowed = getState().device.alarms === 'authorized';
         const zone = clock.getZone();
-        const due = planAlerts(forecast, expiresAt, clock.getReading().wallMs).alarms.map(
-            ({ key, title, fireAt, isLive }): Alarm => ({
-                id: key,
-                title,
-                fireAt,
-                localTime: isLive ? null : toLocalDateTime(fireAt, zone(fireAt)),
-            }),
-        );
+        // Without permission the list is emptied, or a cancelled alarm would ring once the permission is back.
+        const planned = isAllowed ? planAlerts(forecast, expiresAt, clock.getReading().wallMs).alarms : [];
+        const due = planned.map(({ key, title, fireAt, isLive }): Alarm => ({
+            id: key,
+            title,
+            fireAt,
+            localTime: isLive ? null : toLocalDateTime(fireAt, zone(fireAt)),
+        }));
         await sendIfChanged(runtime, 'alarms', due, () => alarms.setAlarms(due));
     };
 }
