@@ -4,18 +4,19 @@ import path from 'node:path';
 import { REPOSITORY_ROOT } from '../paths';
 import { ENTRY_FILE, type ReleaseBundle } from './checks';
 
-const HERMESC_BINARIES: Partial<Record<NodeJS.Platform, string>> = {
-    darwin: 'osx-bin/hermesc',
-    linux: 'linux64-bin/hermesc',
-    win32: 'win64-bin/hermesc.exe',
+/** hermes-compiler publishes no binary for other hosts, such as Linux on Arm. */
+const HERMESC_BINARIES: Record<string, string> = {
+    'darwin-arm64': 'osx-bin/hermesc',
+    'darwin-x64': 'osx-bin/hermesc',
+    'linux-x64': 'linux64-bin/hermesc',
+    'win32-x64': 'win64-bin/hermesc.exe',
 };
 
-/** Bundles and compiles into build/<platform>, with the options of the Xcode and Gradle release builds. */
+/** Bundles and compiles into build/<platform>, with the options of Gradle's release build. */
 export function buildBundle(platform: string): ReleaseBundle {
     const outputDirectory = path.join(REPOSITORY_ROOT, 'build', platform);
     const bundlePath = path.join(outputDirectory, 'index.bundle');
     const sourceMapPath = `${bundlePath}.map`;
-    const bytecodePath = `${bundlePath}.hbc`;
     mkdirSync(outputDirectory, { recursive: true });
 
     runProcess(process.execPath, [
@@ -25,33 +26,30 @@ export function buildBundle(platform: string): ReleaseBundle {
         `--entry-file=${ENTRY_FILE}`,
         `--bundle-output=${bundlePath}`,
         `--sourcemap-output=${sourceMapPath}`,
+        `--assets-dest=${outputDirectory}`,
         '--dev=false',
         '--minify=false',
-    ]);
-    // With -output-source-map, the debug information is left out of the bytecode.
-    runProcess(getHermescPath(), [
-        '-emit-binary',
-        '-O',
-        '-w',
-        '-output-source-map',
-        `-out=${bytecodePath}`,
-        bundlePath,
     ]);
 
     const sourceMap: { sources: string[] } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
     return {
         code: readFileSync(bundlePath, 'utf8'),
         sourcePaths: sourceMap.sources.map(source => path.relative(REPOSITORY_ROOT, source)),
-        bytecodeBytes: statSync(bytecodePath).size,
+        bytecodeBytes: compileBytecode(bundlePath),
     };
 }
 
-function getHermescPath(): string {
-    const binary = HERMESC_BINARIES[process.platform];
+/** Returns the size of the bytecode, or null on a host that has no compiler. */
+function compileBytecode(bundlePath: string): number | null {
+    const binary = HERMESC_BINARIES[`${process.platform}-${process.arch}`];
     if (!binary) {
-        throw new Error(`hermes-compiler has no binary for the platform ${process.platform}`);
+        return null;
     }
-    return resolvePackageFile('hermes-compiler', `hermesc/${binary}`);
+    const hermescPath = resolvePackageFile('hermes-compiler', `hermesc/${binary}`);
+    const bytecodePath = `${bundlePath}.hbc`;
+    // With -output-source-map, the debug information is left out of the bytecode.
+    runProcess(hermescPath, ['-emit-binary', '-O', '-w', '-output-source-map', `-out=${bytecodePath}`, bundlePath]);
+    return statSync(bytecodePath).size;
 }
 
 function resolvePackageFile(packageName: string, relativePath: string): string {
