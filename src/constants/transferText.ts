@@ -8,6 +8,7 @@ import {
     type RowProblem,
     type SkipReason,
 } from '../domain/transfer/problems';
+import type { RestorePlan } from '../domain/transfer/restorePlan';
 
 export interface TitledMessage {
     title: string;
@@ -35,7 +36,7 @@ export const IMPORT_SOURCES = [
 ] as const;
 
 export const BACKUP_CONTENTS = [
-    { icon: 'clock', name: 'Routines', description: 'You choose their apps again afterwards' },
+    { icon: 'clock', name: 'Routines', description: 'All but their blocked apps' },
     { icon: 'history', name: 'Sessions', description: 'With their pauses, moods and notes' },
     { icon: 'tag', name: 'Tags', description: 'Linked as they were' },
     { icon: 'settings', name: 'Settings', description: 'Theme, noise, motion and week start' },
@@ -124,4 +125,16 @@ export function describeRowProblem({ reason, cell }: RowProblem): string {
     }
     const subject = cell.text === '' ? `Column ${cell.column}` : `${quoteCell(cell.text)} in column ${cell.column}`;
     return `${subject} ${SKIP_REASON_TEXT[reason]}`;
+}
+
+/** "Added 1 routine and 12 sessions." */
+export function describeRestoredItems({ routines, sessions, tags }: RestorePlan): string {
+    const totals = Object.entries({ routine: routines, session: sessions, tag: tags })
+        .filter(([, items]) => items.length > 0)
+        .map(([noun, items]) => formatTotalOf(items.length, noun));
+    const lastTotal = totals.pop();
+    if (lastTotal === undefined) {
+        return 'Your settings are back.';
+    }
+    return totals.length > 0 ? `Added ${totals.join(', ')} and ${lastTotal}.` : `Added ${lastTotal}.`;
 }

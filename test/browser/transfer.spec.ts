@@ -174,8 +174,10 @@ test('a long file shows progress, and Back works while it is read', async ({ app
 for (const theme of ['dark', 'light']) {
     test(`every step passes axe in the ${theme} theme`, async ({ app, transfer }) => {
         await app.createRoutine();
-        await app.openTab('Settings');
-        await app.getControl('switch', /^Dark theme/).setChecked(theme === 'dark');
+        if (theme === 'light') {
+            await app.openTab('Settings');
+            await app.toggleSwitch(/^Dark theme/);
+        }
         const backupText = await transfer.shareFromSettings('Back up');
         await transfer.deleteAllData();
         await transfer.previewFile('Restore', backupText);

@@ -122,6 +122,22 @@ describe('backup and restore', () => {
         await fc.assert(property, PROPERTY_PARAMETERS);
     });
 
+    test('a version 1 backup restores whole', async () => {
+        const text = readFixture('backup-v1.json');
+        await loadFile(text);
+        const { settings, tags, routines, sessions } = JSON.parse(text);
+        expect(JSON.parse(await readSharedText(shareBackup()))).toMatchObject({ settings, tags, routines, sessions });
+    });
+
+    test('a routine restored on a phone that stood idle for months runs that night', async () => {
+        await app.addRoutine();
+        const text = await backUpAndSwitchPhone();
+        await app.reopenAt('2027-06-01T20:00');
+        await loadFile(text);
+        await app.reopenAt('2027-06-02T08:00');
+        expect(await app.listStoredSpans()).toEqual(['night 06-01T23:00 to 06-02T07:00']);
+    });
+
     test('a backup holds no selection token, of a routine or of a session', async () => {
         await app.addRoutine();
         await app.passTimeUntil('2027-01-12T08:00');

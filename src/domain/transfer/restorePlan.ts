@@ -97,5 +97,5 @@ export function hasChanges({ routines, tags, sessions, settings }: RestorePlan):
 
 /** A restored routine has no selection, so it shields nothing until the user makes one. */
 export function listRoutinesNeedingApps({ routines }: RestorePlan): Routine[] {
-    return routines.filter(routine => routine.protectionOn);
+    return routines.filter(routine => routine.enabled && routine.protectionOn);
 }

@@ -16,15 +16,15 @@ interface BackupSummaryProps {
     preview: BackupPreview;
 }
 
-const BackupSummary: React.FC<BackupSummaryProps> = ({ preview: { fileName, backup, plan } }) => {
+const BackupSummary: React.FC<BackupSummaryProps> = ({ preview: { backup, plan } }) => {
     const { formatDate } = useFormatter();
     const zone = useZone();
     const { createdAt, damagedCount } = backup;
     return (
         <>
-            <BorderedCard icon="backup" title={formatDate(toLocalDate(createdAt, zone(createdAt)), 'full')}>
+            <BorderedCard icon="backup" title="Dusklatch backup">
                 <AppText variant="caption" color="secondary">
-                    {fileName}
+                    Made on {formatDate(toLocalDate(createdAt, zone(createdAt)), 'full')}
                 </AppText>
                 <Divider />
                 <FactRow label="Routines to add" value={formatTotal(plan.routines.length)} />

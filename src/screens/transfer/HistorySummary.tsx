@@ -40,7 +40,7 @@ const HistorySummary: React.FC<HistorySummaryProps> = ({ preview, onDateOrderCha
             {plan && (
                 <>
                     {plan.added.length === 0 && <InlineNotice text="This file has nothing new to add." />}
-                    <SkippedRowsSection rows={plan.skipped} />
+                    <SkippedRowsSection key={plan.skipped.length} rows={plan.skipped} />
                     <NewSessionsCard sessions={plan.added} />
                 </>
             )}

@@ -20,6 +20,7 @@ const ImportScreen: React.FC<RootScreenProps<'Import'>> = ({ navigation, route }
     const { step, job } = flow;
     return (
         <ScreenShell
+            key={step.kind}
             title={getTitle(step, kind)}
             onBack={navigation.goBack}
             footer={!job && <StepAction flow={flow} />}>

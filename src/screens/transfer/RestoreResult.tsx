@@ -4,7 +4,7 @@ import BorderedCard from '../../components/BorderedCard';
 import CenteredMessage from '../../components/CenteredMessage';
 import LineIcon from '../../components/LineIcon';
 import Row from '../../components/Row';
-import { formatTotalOf } from '../../constants/transferText';
+import { describeRestoredItems } from '../../constants/transferText';
 import { listRoutinesNeedingApps, type RestorePlan } from '../../domain/transfer/restorePlan';
 import SwitchedOffNotice from './SwitchedOffNotice';
 
@@ -13,17 +13,10 @@ interface RestoreResultProps {
 }
 
 const RestoreResult: React.FC<RestoreResultProps> = ({ plan }) => {
-    const routines = formatTotalOf(plan.routines.length, 'routine');
-    const sessions = formatTotalOf(plan.sessions.length, 'session');
-    const tags = formatTotalOf(plan.tags.length, 'tag');
     const routinesNeedingApps = listRoutinesNeedingApps(plan);
     return (
         <>
-            <CenteredMessage
-                icon="check"
-                title="Backup restored"
-                message={`Added ${routines}, ${sessions} and ${tags}.`}
-            />
+            <CenteredMessage icon="check" title="Backup restored" message={describeRestoredItems(plan)} />
             <SwitchedOffNotice routineNames={plan.switchedOffNames} />
             {routinesNeedingApps.length > 0 && (
                 <BorderedCard icon="apps" title="Choose your apps again" borderColor="accent">

@@ -27,7 +27,6 @@ export interface HistoryPreview {
 
 export interface BackupPreview {
     kind: 'backup';
-    fileName: string;
     backup: ParsedBackup;
     plan: RestorePlan;
 }
@@ -68,7 +67,7 @@ export function previewFile(file: IncomingFile, onProgress: ReportProgress = ign
         if (isBackupText(text)) {
             const backup = await parseBackup(text, scaleProgress(onProgress, 0.2, 0.7));
             const plan = await dispatch(previewRestore(backup, scaleProgress(onProgress, 0.7, 1)));
-            return { kind: 'backup', fileName: file.name, backup, plan };
+            return { kind: 'backup', backup, plan };
         }
 
         const table = await readHistoryTable(text, scaleProgress(onProgress, 0.2, 0.35));

@@ -1,10 +1,16 @@
 import { zipSync } from 'fflate';
 import { describeFileError, describeRowProblem } from '../../../src/constants/transferText';
+import { DEFAULT_SETTINGS } from '../../../src/domain/settings/settings';
+import { writeBackup } from '../../../src/domain/transfer/backup';
 import { FileError, MAX_FILE_BYTES, MAX_ROW_COUNT } from '../../../src/domain/transfer/problems';
+import { ignoreProgress } from '../../../src/domain/transfer/progress';
 import { buildSession, JPEG_BYTES, planFile, readFixture, toBytes } from './support';
 
 const HEADER = 'sid,start,stop,rating,comment\n';
 const NIGHT = '2027-01-04 23:00,2027-01-05 07:00';
+
+// The tests of the limits build files of the full size.
+jest.setTimeout(120_000);
 
 describe('a refused file', () => {
     const archive = zipSync({ 'sleep-export.csv': toBytes(readFixture('sleep-export.csv')) });
@@ -30,7 +36,7 @@ describe('a refused file', () => {
     test('a ZIP that would unzip past the limit', async () => {
         const oversized = zipSync({ 'sleep-export.csv': new Uint8Array(MAX_FILE_BYTES + 1) }, { level: 1 });
         await expect(planFile(oversized)).rejects.toMatchObject({ problem: 'tooLarge' });
-    }, 60_000);
+    });
 
     test('a file cut off inside a quoted note names the line', async () => {
         const text = readFixture('dusklatch.csv').slice(0, -5);
@@ -43,6 +49,12 @@ describe('a refused file', () => {
     ] as const)('the message for %s names the limit', (problem, limit) => {
         expect(describeFileError(new FileError(problem)).message).toContain(limit);
     });
+});
+
+test('a backup that would be too large to restore is not written', async () => {
+    const sessions = new Array(10_000).fill(buildSession({ note: '眠'.repeat(2000) }));
+    const backup = { createdAt: 0, settings: DEFAULT_SETTINGS, tags: [], routines: [], sessions };
+    await expect(writeBackup(backup, ignoreProgress)).rejects.toMatchObject({ problem: 'backupTooLarge' });
 });
 
 describe('a skipped row', () => {
