@@ -86,8 +86,13 @@ export function listCalendarWeeks(range: DateRange, weekStart: number): DateRang
     return weeks;
 }
 
-/** The stored months that can hold a session which counts for a date in `range`. */
-export function listSourceMonths(range: DateRange): Month[] {
+/** The local dates on which a session that counts for a date in `range` can have started. */
+export function getSourceRange(range: DateRange): DateRange {
     const { daysBefore, daysAfter } = SESSION_START_MARGIN;
-    return listMonths(shiftDate(range.first, -daysBefore), shiftDate(range.last, daysAfter));
+    return { first: shiftDate(range.first, -daysBefore), last: shiftDate(range.last, daysAfter) };
+}
+
+export function listSourceMonths(range: DateRange): Month[] {
+    const { first, last } = getSourceRange(range);
+    return listMonths(first, last);
 }

@@ -1,9 +1,9 @@
 import type { HealthDaily } from '../health/healthDaily';
 import type { FinishedSession } from '../sessions/session';
-import type { TimeZone } from '../time/zone';
+import { type TimeZone, toLocalDate } from '../time/zone';
 import { type FocusRecord, listFocusRecords } from './focus';
 import { type GuardSummary, summarizeGuard } from './guardSummary';
-import { filterByDate, type Period } from './period';
+import { containsDate, filterByDate, getSourceRange, type Period } from './period';
 import { listSleepDays, type SleepDay } from './sleepDays';
 
 export interface PeriodInsights {
@@ -20,10 +20,14 @@ export function buildPeriodInsights(
     healthDays: readonly HealthDaily[],
     currentZone: TimeZone,
 ): PeriodInsights {
+    const sourceRange = getSourceRange(period);
+    const candidates = sessions.filter(({ actualStart, startOffsetMin }) =>
+        containsDate(sourceRange, toLocalDate(actualStart, startOffsetMin)),
+    );
     return {
         period,
-        sleepDays: filterByDate(listSleepDays(sessions, healthDays, currentZone), period),
-        focusRecords: filterByDate(listFocusRecords(sessions), period),
-        guard: summarizeGuard(sessions, period),
+        sleepDays: filterByDate(listSleepDays(candidates, healthDays, currentZone), period),
+        focusRecords: filterByDate(listFocusRecords(candidates), period),
+        guard: summarizeGuard(candidates, period),
     };
 }

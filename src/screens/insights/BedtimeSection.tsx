@@ -15,7 +15,7 @@ type BedtimeSectionProps = Pick<PeriodInsights, 'period' | 'sleepDays'>;
 function formatSummary({ bedtimeMinute, deviationMin }: BedtimeSummary, formatter: Formatter): string {
     const bedtime = formatClockMinute(bedtimeMinute, formatter);
     return deviationMin === null
-        ? `One bedtime, at ${bedtime}`
+        ? `${bedtime} · ${formatNights(1)}`
         : `Around ${bedtime} · varies by ${formatMinutes(deviationMin)}`;
 }
 
@@ -25,7 +25,7 @@ const BedtimeSection: React.FC<BedtimeSectionProps> = ({ period, sleepDays }) =>
     return (
         <FoldingSection
             icon="clock"
-            title="Bedtime consistency"
+            title="Bedtime"
             summary={bedtimes ? formatSummary(bedtimes, formatter) : 'No bedtimes'}>
             {bedtimes ? (
                 <BedtimeDetails period={period} sleepDays={sleepDays} bedtimes={bedtimes} />

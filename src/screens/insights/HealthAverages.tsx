@@ -1,4 +1,4 @@
-import React, { useCallback } from 'react';
+import React from 'react';
 import AppText from '../../components/AppText';
 import Column from '../../components/Column';
 import InlineNotice from '../../components/InlineNotice';
@@ -8,12 +8,11 @@ import { HEALTH_MEASURE_TEXT, HEALTH_SOURCE_NAMES } from '../../constants/insigh
 import { useDevice } from '../../context/DeviceContext';
 import type { System } from '../../device/System';
 import { getWeeklyAverage, type HealthMeasure } from '../../domain/health/weeklyAverage';
-import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
+import { useAppSelector } from '../../hooks/storeHooks';
 import { useToday } from '../../hooks/useTime';
-import { refreshHealth } from '../../store/actions/healthActions';
+import type { LoadState } from '../../types/loadState';
 import { formatCount } from '../../utils/text';
 import FigureGrid, { type Figure } from './parts/FigureGrid';
-import { useRefreshedLoad } from './useRefreshedLoad';
 
 /** The two systems measure heart rate variability by methods that cannot be compared. */
 function listMeasures(platform: System['platform']): HealthMeasure[] {
@@ -27,13 +26,15 @@ function listMeasures(platform: System['platform']): HealthMeasure[] {
     ];
 }
 
-/** Shows the cached figures, and keeps the cache fresh for the whole screen. */
-const HealthAverages: React.FC = () => {
-    const dispatch = useAppDispatch();
+export interface HealthAveragesProps {
+    /** The state of the latest read. The cached figures show whatever it is. */
+    load: LoadState;
+}
+
+const HealthAverages: React.FC<HealthAveragesProps> = ({ load }) => {
     const { system } = useDevice();
     const today = useToday();
     const healthDays = useAppSelector(state => state.records.health) ?? [];
-    const load = useRefreshedLoad(useCallback(() => dispatch(refreshHealth()), [dispatch]));
     if (load.status === 'loading' && healthDays.length === 0) {
         return <PendingContent load={load} subject="your health figures" />;
     }

@@ -10,10 +10,10 @@ import { useDevice } from '../../context/DeviceContext';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useDialogs } from '../../hooks/useDialogs';
 import { connectHealth, disconnectHealth } from '../../store/actions/healthActions';
-import HealthAverages from './HealthAverages';
+import HealthAverages, { type HealthAveragesProps } from './HealthAverages';
 import { useRefreshedLoad } from './useRefreshedLoad';
 
-const HealthCard: React.FC = () => {
+const HealthCard: React.FC<HealthAveragesProps> = ({ load }) => {
     const dispatch = useAppDispatch();
     const { health, system } = useDevice();
     const { askConfirmation } = useDialogs();
@@ -51,7 +51,7 @@ const HealthCard: React.FC = () => {
             title="Health"
             action={isConnected && <PillButton variant="link" label="Disconnect" onPress={confirmDisconnect} />}>
             {isUnavailable && <AppText color="secondary">{sourceName} isn't available on this phone.</AppText>}
-            {isConnected && <HealthAverages />}
+            {isConnected && <HealthAverages load={load} />}
             {!isConnected && !isUnavailable && (
                 <>
                     <AppText color="secondary">

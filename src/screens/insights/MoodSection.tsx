@@ -26,7 +26,7 @@ function listMoodMeters(sleepDays: readonly SleepDay[]): Meter[] {
 const MoodSection: React.FC<MoodSectionProps> = ({ sleepDays }) => {
     const mood = averageValues(sleepDays.map(day => day.moodRating));
     const summary = mood
-        ? `Average mood ${formatDecimal(mood.mean, 1)} of ${MOOD_RATING.max} · ${formatNights(mood.count)}`
+        ? `Average ${formatDecimal(mood.mean, 1)} of ${MOOD_RATING.max} · ${formatNights(mood.count)}`
         : 'No rated nights';
     return (
         <FoldingSection icon="mood" title="Mood and sleep" summary={summary}>

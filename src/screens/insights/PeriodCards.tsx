@@ -4,6 +4,7 @@ import BedtimeSection from './BedtimeSection';
 import FocusSection from './FocusSection';
 import GuardSection from './GuardSection';
 import MoodSection from './MoodSection';
+import DeferredMount from './parts/DeferredMount';
 import SleepCard from './SleepCard';
 import SleepIndexCard from './SleepIndexCard';
 
@@ -12,10 +13,12 @@ const PeriodCards: React.FC<PeriodInsights> = ({ period, sleepDays, focusRecords
     <>
         <SleepCard period={period} sleepDays={sleepDays} />
         {period.kind === 'week' && <SleepIndexCard sleepDays={sleepDays} />}
-        <BedtimeSection period={period} sleepDays={sleepDays} />
-        <MoodSection sleepDays={sleepDays} />
-        <FocusSection period={period} focusRecords={focusRecords} />
-        <GuardSection guard={guard} />
+        <DeferredMount>
+            <BedtimeSection period={period} sleepDays={sleepDays} />
+            <MoodSection sleepDays={sleepDays} />
+            <FocusSection period={period} focusRecords={focusRecords} />
+            <GuardSection guard={guard} />
+        </DeferredMount>
     </>
 );
 

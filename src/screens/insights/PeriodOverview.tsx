@@ -1,13 +1,14 @@
-import React, { useDeferredValue, useState } from 'react';
+import React, { type PropsWithChildren, useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Column from '../../components/Column';
 import PendingContent from '../../components/PendingContent';
+import DeferredMount from './parts/DeferredMount';
 import PeriodCards from './PeriodCards';
 import PeriodPicker, { type PeriodChoice } from './PeriodPicker';
 import { usePeriodInsights } from './usePeriodInsights';
 
-/** The period picker, and everything that follows it. */
-const PeriodOverview: React.FC = () => {
+/** The period picker and its cards. `children` go below, once the first load can no longer push them down. */
+const PeriodOverview: React.FC<PropsWithChildren> = ({ children }) => {
     const [choice, setChoice] = useState<PeriodChoice>({ kind: 'week', offset: 0 });
     // The picker shows a tap before the figures are computed.
     const { kind, offset } = useDeferredValue(choice);
@@ -23,6 +24,7 @@ const PeriodOverview: React.FC = () => {
                     <PeriodCards {...insights} />
                 </Column>
             )}
+            {(insights !== null || !isLoading) && <DeferredMount>{children}</DeferredMount>}
         </Column>
     );
 };

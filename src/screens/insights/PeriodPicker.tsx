@@ -50,4 +50,4 @@ const PeriodPicker: React.FC<PeriodPickerProps> = ({ choice: { kind, offset }, o
     );
 };
 
-export default PeriodPicker;
+export default React.memo(PeriodPicker);

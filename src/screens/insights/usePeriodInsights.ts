@@ -17,7 +17,8 @@ export function usePeriodInsights(kind: PeriodKind, offset: number): PeriodInsig
     const zone = useZone();
     const healthDays = useAppSelector(state => state.records.health);
     const period = useMemo(() => getPeriod(kind, today, offset), [kind, today, offset]);
-    const { sessions, status, retry } = useMonthSessions(listSourceMonths(period));
+    const months = useMemo(() => listSourceMonths(period), [period]);
+    const { sessions, status, retry } = useMonthSessions(months);
     const loaded = useMemo(
         () => (status === 'ready' ? buildPeriodInsights(period, sessions, healthDays ?? [], zone) : null),
         [status, period, sessions, healthDays, zone],

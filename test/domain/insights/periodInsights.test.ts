@@ -22,6 +22,17 @@ test('the week holds the nights that ended in it', () => {
     expect(sleepDays.map(({ date }) => date)).toEqual(['2027-01-05']);
 });
 
+test('a two-day session counts for the week in which it ended', () => {
+    const { sleepDays } = buildWeek(buildSession('2027-01-03T00:30', '2027-01-05T00:30'));
+    expect(sleepDays).toMatchObject([{ date: '2027-01-05' }]);
+});
+
+test('a sleep that was corrected to the day before its session counts for that day', () => {
+    const sleepReport = { kind: 'corrected' as const, ...buildInterval('2027-01-11T10:00', '2027-01-11T16:00') };
+    const { sleepDays } = buildWeek(buildSession('2027-01-12T09:00', '2027-01-12T15:00', { sleepReport }));
+    expect(sleepDays).toMatchObject([{ date: '2027-01-11' }]);
+});
+
 describe('focus time', () => {
     const focus = buildSession('2027-01-11T23:30', '2027-01-12T00:30', { type: 'focus' });
 
