@@ -61,6 +61,7 @@ const PillButton: React.FC<PillButtonProps> = ({
 const styles = StyleSheet.create({
     button: { flexDirection: 'row', alignItems: 'center', gap: space.xs * 2, padding: space.xs },
     bordered: {
+        minWidth: MIN_TOUCH_TARGET * 2,
         borderWidth: 1,
         borderRadius: MIN_TOUCH_TARGET / 2,
         paddingHorizontal: space.md,

@@ -14,6 +14,12 @@ export const PHASE_LABELS: Record<LiveSession['state'], string> = {
     paused: 'Paused',
 };
 
+export const COUNTDOWN_CAPTIONS: Record<LiveSession['state'], string> = {
+    windDown: 'until the start',
+    active: 'remaining',
+    paused: 'remaining',
+};
+
 export const SHIELD_STATUS_LABELS: Record<ShieldStatus, string> = {
     on: 'Shield on',
     checking: 'Checking protection…',

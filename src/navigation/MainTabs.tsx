@@ -45,7 +45,7 @@ const MainTabs: React.FC = () => {
 };
 
 const styles = StyleSheet.create({
-    label: { fontSize: fontSize.caption, fontWeight: fontWeight.semibold },
+    label: { fontFamily: 'System', fontSize: fontSize.caption, fontWeight: fontWeight.semibold },
 });
 
 export default MainTabs;

@@ -6,6 +6,7 @@ import Column from '../components/Column';
 import InlineNotice from '../components/InlineNotice';
 import LineIcon from '../components/LineIcon';
 import PillButton from '../components/PillButton';
+import RoundButton from '../components/RoundButton';
 import Row from '../components/Row';
 import ScreenShell from '../components/ScreenShell';
 import { ERROR_MESSAGES } from '../constants/errorMessages';
@@ -90,20 +91,16 @@ const TagsScreen: React.FC<RootScreenProps<'Tags'>> = ({ navigation }) => {
                                 Last scan: {formatDayAndTime(tag.lastSeenAt ?? tag.linkedAt)}
                             </AppText>
                         </Column>
-                    </Row>
-                    <Row wrap gap="lg">
-                        <PillButton
-                            variant="link"
+                        <RoundButton
                             icon="edit"
-                            label="Rename"
-                            spokenLabel={`Rename ${tag.label}`}
+                            color="accent"
+                            label={`Rename ${tag.label}`}
                             onPress={() => askLabel('Rename tag', tag.id, tag.label)}
                         />
-                        <PillButton
-                            variant="dangerLink"
-                            icon="close"
-                            label="Unlink"
-                            spokenLabel={`Unlink ${tag.label}`}
+                        <RoundButton
+                            icon="delete"
+                            color="caution"
+                            label={`Unlink ${tag.label}`}
                             onPress={() => confirmUnlink(tag)}
                         />
                     </Row>

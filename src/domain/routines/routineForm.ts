@@ -1,7 +1,15 @@
 import * as v from 'valibot';
 import { createIntegerSchema, createTextSchema, localDateSchema, type Range, timeOfDaySchema } from '../fieldSchemas';
 import { listWeekdays, type LocalDate } from '../time/calendar';
-import { type Routine, ROUTINE_LIMITS, SESSION_TYPES, type SessionRules, sessionRulesSchema } from './routine';
+import {
+    type Routine,
+    ROUTINE_LIMITS,
+    SESSION_TYPES,
+    type SessionRules,
+    sessionRulesSchema,
+    type SessionType,
+} from './routine';
+import { ROUTINE_TEMPLATES } from './templates';
 
 type TypedNumberField = 'windDownMin' | 'pauseLengthMin' | 'pauseLimit' | 'noiseFadeMin';
 
@@ -108,6 +116,20 @@ export const routineFormSchema: v.GenericSchema<object, RoutineSettings> = v.pip
 /** Only a schedule has an off switch, so a routine that becomes a timer is switched on. */
 export function applyRoutineSettings(routine: Routine, settings: RoutineSettings): Routine {
     return { ...routine, ...settings, enabled: routine.enabled || settings.mode === 'timer' };
+}
+
+/** The values that follow from choosing `type`.  With `usesTemplate`, they include that type's usual timing. */
+export function getValuesForType(
+    type: SessionType,
+    values: RoutineFormValues,
+    usesTemplate: boolean,
+): Partial<RoutineFormValues> {
+    if (usesTemplate && type !== 'flexible') {
+        const { mode, durationMin, endAlert } = ROUTINE_TEMPLATES[type];
+        return { type, mode, endAlert, durationMin: String(durationMin ?? values.durationMin) };
+    }
+    // A nap must not end silently.
+    return type === 'nap' && values.endAlert === 'none' ? { type, endAlert: 'notification' } : { type };
 }
 
 export function toFormValues(routine: Routine, today: LocalDate): RoutineFormValues {

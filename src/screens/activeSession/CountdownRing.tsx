@@ -2,7 +2,7 @@ import React from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import AppText from '../../components/AppText';
-import { PHASE_LABELS } from '../../constants/sessionText';
+import { COUNTDOWN_CAPTIONS, PHASE_LABELS } from '../../constants/sessionText';
 import { usePalette } from '../../context/PaletteContext';
 import type { LiveSession } from '../../domain/sessions/session';
 import { getCountdown } from '../../domain/sessions/timing';
@@ -46,7 +46,7 @@ const CountdownRing: React.FC<CountdownRingProps> = ({ session }) => {
                 {formatCountdown(remainingMs)}
             </AppText>
             <AppText variant="caption" color="secondary">
-                {session.state === 'windDown' ? 'until the start' : 'remaining'}
+                {COUNTDOWN_CAPTIONS[session.state]}
             </AppText>
         </View>
     );

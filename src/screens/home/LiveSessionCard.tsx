@@ -7,7 +7,7 @@ import LineIcon from '../../components/LineIcon';
 import Row from '../../components/Row';
 import ShieldChip from '../../components/ShieldChip';
 import TouchTarget from '../../components/TouchTarget';
-import { PHASE_LABELS } from '../../constants/sessionText';
+import { COUNTDOWN_CAPTIONS, PHASE_LABELS } from '../../constants/sessionText';
 import type { LiveSession } from '../../domain/sessions/session';
 import { getCountdown } from '../../domain/sessions/timing';
 import { formatCountdown } from '../../domain/time/format';
@@ -20,7 +20,10 @@ interface LiveSessionCardProps {
 
 const RemainingTime: React.FC<LiveSessionCardProps> = ({ session }) => (
     <AppText variant="title" style={styles.time}>
-        {formatCountdown(getCountdown(session, useTickingNow()).remainingMs)}
+        {formatCountdown(getCountdown(session, useTickingNow()).remainingMs)}{' '}
+        <AppText variant="caption" color="secondary">
+            {COUNTDOWN_CAPTIONS[session.state]}
+        </AppText>
     </AppText>
 );
 

@@ -57,6 +57,10 @@ const RoutineCard: React.FC<RoutineCardProps> = ({ routine, nextStart, nextDate 
         const live = selectLiveSession(state);
         return live?.routineId === routineId && live.state !== 'windDown';
     });
+    const windDownEnd = useAppSelector(state => {
+        const live = selectLiveSession(state);
+        return live?.routineId === routineId && live.state === 'windDown' ? live.actualStart : null;
+    });
     const startLabel = useActionLabel()(routine, 'start');
     const change = nextDate === null ? null : findScheduleChange(routine, today, nextDate);
 
@@ -92,7 +96,9 @@ const RoutineCard: React.FC<RoutineCardProps> = ({ routine, nextStart, nextDate 
                     <Row wrap>
                         <Column gap="none" style={styles.next}>
                             <AppText color={enabled ? 'text' : 'secondary'}>
-                                {nextStart === null ? 'Switched off' : `Next: ${formatDayAndTime(nextStart)}`}
+                                {nextStart === null
+                                    ? 'Switched off'
+                                    : `Next: ${formatDayAndTime(windDownEnd ?? nextStart)}`}
                             </AppText>
                             {change !== null && (
                                 <AppText variant="caption" color="secondary">
@@ -131,7 +137,7 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         gap: space.sm,
         flexGrow: 1,
-        flexBasis: '60%',
+        flexBasis: '55%',
         paddingVertical: space.xs,
     },
     next: { flexGrow: 1, flexBasis: '50%' },

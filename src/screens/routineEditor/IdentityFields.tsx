@@ -1,21 +1,35 @@
-import React from 'react';
+import React, { useRef } from 'react';
 import { useFormContext } from 'react-hook-form';
 import ChoiceGroup from '../../components/ChoiceGroup';
 import FieldFrame from '../../components/FieldFrame';
 import { SESSION_TYPE_LABELS } from '../../constants/labels';
 import type { SessionType } from '../../domain/routines/routine';
-import type { RoutineFormValues } from '../../domain/routines/routineForm';
+import { getValuesForType, type RoutineFormValues } from '../../domain/routines/routineForm';
 import { useFormField, useSetFormFields } from './formHooks';
 import FormInput from './FormInput';
 
-const IdentityFields: React.FC = () => {
+/** Choosing a type applies its template until the user has set one of these. */
+const TEMPLATE_FIELDS = ['mode', 'durationMin', 'startTime', 'endTime', 'repeat', 'repeatDays', 'endAlert'] as const;
+
+interface IdentityFieldsProps {
+    isNew: boolean;
+}
+
+const IdentityFields: React.FC<IdentityFieldsProps> = ({ isNew }) => {
     const [type] = useFormField('type');
     const { getValues } = useFormContext<RoutineFormValues>();
     const setFields = useSetFormFields();
 
+    const untouchedValues = useRef(getValues());
+
     const chooseType = (nextType: SessionType): void => {
-        const wouldEndNapSilently = nextType === 'nap' && getValues('endAlert') === 'none';
-        setFields(wouldEndNapSilently ? { type: nextType, endAlert: 'notification' } : { type: nextType });
+        const values = getValues();
+        const usesTemplate =
+            isNew && TEMPLATE_FIELDS.every(name => String(values[name]) === String(untouchedValues.current[name]));
+        setFields(getValuesForType(nextType, values, usesTemplate));
+        if (usesTemplate) {
+            untouchedValues.current = getValues();
+        }
     };
 
     return (

@@ -34,8 +34,8 @@ const ProtectionSection: React.FC = () => {
             summary={protectionOn ? formatChosenApps(counts) : 'Off'}
             startsOpen>
             <SwitchRow
-                label="Protection"
-                description="Shield apps and websites during the session"
+                label="Protect this routine"
+                description="Shield apps and websites while it runs"
                 isOn={protectionOn}
                 onChange={setProtectionOn}
             />

@@ -30,7 +30,7 @@ const RoutineEditorScreen: React.FC<RootScreenProps<'RoutineEditor'>> = ({ navig
                 {isRunning && !isNew && (
                     <InlineNotice text="The running session keeps the rules that it started with. Changes apply from the next one." />
                 )}
-                <IdentityFields />
+                <IdentityFields isNew={isNew} />
                 <Column>
                     <TimingSection original={original} />
                     <ProtectionSection />
