@@ -104,6 +104,13 @@ export class AppDriver {
         await this.finishOnboarding();
     }
 
+    /** Ends on Home. */
+    async switchToLightTheme() {
+        await this.openTab('Settings');
+        await this.toggleSwitch('Dark theme');
+        await this.openTab('Home');
+    }
+
     /** Adds a year of sessions, which restarts the app. */
     async loadSampleHistory() {
         await this.phone.panel.pressButtons('Load sample history');
