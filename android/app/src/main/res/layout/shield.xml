@@ -2,7 +2,7 @@
     style="@style/Screen"
     android:accessibilityPaneTitle="@string/app_name">
 
-    <LinearLayout style="@style/Column" android:gravity="center">
+    <LinearLayout android:id="@+id/shield_content" style="@style/Column" android:gravity="center">
 
         <ImageView style="@style/Mark" />
 
