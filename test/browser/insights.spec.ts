@@ -34,6 +34,13 @@ test.describe('sleep', () => {
         await expect(app.getControl('img', 'No score')).toBeVisible();
     });
 
+    test('a sleep added from the empty week appears at once', async ({ app }) => {
+        await app.openTab('Insights');
+        await app.pressButton('Add a sleep');
+        await app.pressButton('Save');
+        await expect(app.getText('Average of 1 night')).toBeVisible();
+    });
+
     test('a failed read offers Retry', async ({ app, phone }) => {
         await app.openTab('Insights');
         await phone.setFault('Storage reads fail', true);
@@ -227,7 +234,10 @@ for (const theme of ['dark', 'light']) {
         await app.loadSampleHistory();
         await phone.loadHealthSamples();
         await app.openTab('Settings');
-        await app.getControl('switch', /^Dark/).setChecked(theme === 'dark');
+        if (theme === 'light') {
+            await app.toggleSwitch(/^Dark/);
+        }
+        await expect(app.getControl('switch', /^Dark/)).toBeChecked({ checked: theme === 'dark' });
         await app.openTab('Insights');
         await connectHealth(app, phone, 'allow');
         for (const title of [...SECTION_TITLES, 'Sleep by day', "How it's scored"]) {

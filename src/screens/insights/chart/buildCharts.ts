@@ -1,4 +1,4 @@
-import { formatClockMinute, formatFocusTotal, formatNights, NO_RECORD } from '../../../constants/insightsText';
+import { formatClockMinute, formatFocusTotal, NO_RECORD } from '../../../constants/insightsText';
 import { unwrapMinutes, wrapMinutes } from '../../../domain/insights/clockMinutes';
 import { type FocusRecord, sumFocusMinutes } from '../../../domain/insights/focus';
 import { filterByDate, listBuckets, type Period } from '../../../domain/insights/period';
