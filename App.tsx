@@ -1,4 +1,4 @@
-import React, { useEffect, useState } from 'react';
+import React, { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
@@ -10,15 +10,24 @@ import { PaletteProvider } from './src/context/PaletteContext';
 import type { Device } from './src/device/Device';
 import RootStack from './src/navigation/RootStack';
 import { launchApp, subscribeToDevice } from './src/store/actions/lifecycleActions';
-import { createAppStore } from './src/store/createStore';
+import { type AppStore, createAppStore } from './src/store/createStore';
 
 interface AppProps {
-    /** Must not change while the app is mounted. */
+    /** One per process. */
     device: Device;
 }
 
+// Android recreates the activity, and with it this component, while the process and its noise carry on.
+const storesByDevice = new WeakMap<Device, AppStore>();
+
+function getStore(device: Device): AppStore {
+    const store = storesByDevice.get(device) ?? createAppStore(device);
+    storesByDevice.set(device, store);
+    return store;
+}
+
 const App: React.FC<AppProps> = ({ device }) => {
-    const [store] = useState(() => createAppStore(device));
+    const store = getStore(device);
 
     useEffect(() => {
         store.dispatch(launchApp());

@@ -15,11 +15,11 @@ function getElement(id: string): HTMLElement {
 }
 
 const preview = createPreview();
-const device: Device = { ...preview.phone, views: createDeviceViews(preview) };
 connectPrompts(preview);
 
 // The app has a React root of its own, so closing it leaves nothing behind and a crash leaves the panel working.
 preview.shell.installApp(() => {
+    const device: Device = { ...preview.phone, views: createDeviceViews(preview) };
     const root = createRoot(getElement('app'));
     root.render(<App device={device} />);
     return () => root.unmount();

@@ -75,6 +75,7 @@ function createSampleSession(
         endReason: 'elapsed',
         attended: true,
         authStateAtStart: 'authorized',
+        hadSelection: true,
         shieldApplied: true,
         guardLog: [
             { type: 'entered', at: start },

@@ -21,7 +21,7 @@ export const PERMISSION_TEXT: Record<PermissionName, PermissionText> = {
     },
     notifications: {
         label: 'Notifications',
-        reason: 'Dusklatch reminds you to wind down and tells you when a session ends.  The reminders come from this phone, not from a server.',
+        reason: 'Dusklatch reminds you to wind down and tells you when a session ends. The reminders come from this phone, not from a server.',
         effectWhenOff: 'Reminders are off because notifications are not allowed.',
         settingsPage: 'notifications',
     },

@@ -1,5 +1,4 @@
 import React, { createContext, type PropsWithChildren, useContext, useEffect } from 'react';
-import { StatusBar } from 'react-native';
 import { useAppSelector } from '../hooks/storeHooks';
 import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from '../theme';
 import { useDevice } from './DeviceContext';
@@ -11,12 +10,7 @@ export const PaletteProvider: React.FC<PropsWithChildren> = ({ children }) => {
     const { system } = useDevice();
     useEffect(() => system.setColorScheme(isDark ? 'dark' : 'light'), [system, isDark]);
 
-    return (
-        <PaletteContext value={isDark ? DARK_PALETTE : LIGHT_PALETTE}>
-            <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-            {children}
-        </PaletteContext>
-    );
+    return <PaletteContext value={isDark ? DARK_PALETTE : LIGHT_PALETTE}>{children}</PaletteContext>;
 };
 
 export function usePalette(): Palette {

@@ -1,5 +1,5 @@
 import notifee from '@notifee/react-native';
-import { Appearance, AppState, Linking } from 'react-native';
+import { Appearance, AppState, Linking, StatusBar } from 'react-native';
 import { getSdkStatus, openHealthConnectSettings, SdkAvailabilityStatus } from 'react-native-health-connect';
 import { getLocales, uses24HourClock } from 'react-native-localize';
 import type { SettingsPage, System } from '../device/System';
@@ -39,7 +39,13 @@ export function createSystem(platform: System['platform']): System {
             });
             return () => subscription.remove();
         },
-        setColorScheme: scheme => Appearance.setColorScheme(scheme),
+        setColorScheme(scheme) {
+            Appearance.setColorScheme(scheme);
+            // On iOS the status bar follows the appearance by itself.
+            if (platform === 'android') {
+                StatusBar.setBarStyle(scheme === 'dark' ? 'light-content' : 'dark-content');
+            }
+        },
         openSettings(page) {
             const openPage = SETTINGS_OPENERS[platform][page];
             // Not every phone has every settings page.

@@ -55,3 +55,10 @@ export async function sendIfChanged(
         runtime.sentOutputs[output] = json;
     }
 }
+
+/** Makes the next `sendIfChanged` send again, for each of `outputs` that has been sent. */
+export function invalidateOutputs({ sentOutputs }: Runtime, outputs: DeviceOutput[]): void {
+    for (const output of outputs) {
+        sentOutputs[output] &&= '';
+    }
+}

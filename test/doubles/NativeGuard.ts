@@ -72,6 +72,7 @@ export class NativeGuard extends StateHolder<NativeGuardState> {
             id: `event-${eventCount + index}`,
             clock,
             utcOffsetMin,
+            until: follower.pinned?.key === event.key ? follower.pinned.until : null,
         }));
         this.setState({
             follower,

@@ -59,10 +59,8 @@ export function evaluatePlan(plan: GuardPlan, state: GuardState, input: GuardInp
 
     if (pinned) {
         const jumpMs = measureClockJump(pinned.anchor, clock);
-        if (jumpMs !== 0) {
-            events.push({ type: 'clockChanged', key: pinned.key });
-        }
         if (jumpMs !== 0 || hasRebooted(pinned.anchor, clock)) {
+            events.push({ type: 'clockChanged', key: pinned.key });
             pinned = { ...pinned, from: pinned.from + jumpMs, until: pinned.until + jumpMs, anchor: clock };
         }
         if (pinned.until <= now || (trigger === 'removeShield' && pinned.from <= now)) {

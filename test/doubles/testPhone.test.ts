@@ -79,7 +79,12 @@ describe('guard', () => {
     test('restarts with an Android phone', async () => {
         const phone = await createPhoneAtMidnight('android');
         phone.clock.reboot();
-        expect(await listEvents(phone)).toEqual(['entered 23:00', 'restarted 00:00', 'entered 00:00']);
+        expect(await listEvents(phone)).toEqual([
+            'entered 23:00',
+            'restarted 00:00',
+            'clockChanged 00:00',
+            'entered 00:00',
+        ]);
     });
 
     test('sees a changed clock as one jump, not as passing time', async () => {

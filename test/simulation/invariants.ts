@@ -101,7 +101,10 @@ function checkTagWasScanned({ before, after, scannedSessionIds }: Observation) {
 
 function checkNoSessionIsLostOrDoubled({ world, before, after }: Observation) {
     const ids = after.sessions.map(({ id }) => id);
-    const guardKeys = after.sessions.map(getGuardKey);
+    // A deleted routine can be saved again under the same id, and is then a new one.
+    const guardKeys = after.sessions.map(session =>
+        world.deletedIds.has(session.routineId) ? session.id : getGuardKey(session),
+    );
     assert.ok(
         before.sessions.every(({ id }) => ids.includes(id) || world.deletedIds.has(id)),
         'A saved session was lost',

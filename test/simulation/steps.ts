@@ -22,7 +22,7 @@ export interface World {
     isOpen: boolean;
     /** How far the wall clock is from the true time. */
     clockErrorMs: number;
-    /** Sessions that the user deleted. */
+    /** Sessions and routines that the user deleted. */
     deletedIds: Set<string>;
     unexpectedErrors: unknown[];
 }
@@ -95,7 +95,10 @@ const STEP_RUNNERS = {
     },
     toggleRoutine: (world: World, { routine, isOn }) =>
         dispatchIfOpen(world, updateRoutine(routine.id, { enabled: isOn })),
-    deleteRoutine: (world: World, { routine }) => dispatchIfOpen(world, deleteRoutine(routine.id)),
+    deleteRoutine: (world: World, { routine }) => {
+        world.deletedIds.add(routine.id);
+        dispatchIfOpen(world, deleteRoutine(routine.id));
+    },
     unlinkTag: (world: World) => dispatchIfOpen(world, unlinkTag(TEST_TAG_IDS.a)),
     editLastSession: (world: World, { isOn }) => {
         const ref = world.app.state.records.scheduler.lastFinished;

@@ -46,6 +46,14 @@ describe.each([9, -9, 24 * 400])('moving the clock by %i hours', hours => {
         expect(getMinutesLeft()).toBe(60);
     });
 
+    test('is measured when it follows a reboot with the app closed', async () => {
+        await app.startRoutine(buildTimerFields(60));
+        app.phone.clock.reboot();
+        moveClockByHours(hours);
+        await app.relaunch();
+        expect(getMinutesLeft()).toBe(60);
+    });
+
     test('is recorded on a session that keeps its true times', async () => {
         await app.startRoutine(buildTimerFields(60));
         moveClockByHours(hours);
@@ -115,3 +123,13 @@ test.each(['Asia/Kolkata', 'America/Los_Angeles'])(
         ]);
     },
 );
+
+test('a night keeps its extra daylight saving hour after travel with the app closed', async () => {
+    app = await launchTestApp({ now: '2027-11-06T20:00' });
+    await app.addRoutine();
+    app.phone.killApp();
+    await app.passTimeUntil('2027-11-07T06:30');
+    app.phone.clock.setZone('Asia/Kolkata');
+    await app.relaunch();
+    expect(getMinutesLeft()).toBe(30);
+});

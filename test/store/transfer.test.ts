@@ -81,6 +81,7 @@ describe('export', () => {
                 name: 'Dusklatch',
                 origin: 'imported',
                 pauses: [],
+                hadSelection: false,
             }));
             expect(await app.listStoredSessions()).toEqual(expected);
         });

@@ -11,6 +11,7 @@ export const GUARD_EVENT_TYPES = [
     'restarted',
     /** The shield had come down at an unknown time since the previous event. */
     'accessLost',
+    /** The guard took a new anchor, after a clock jump or a reboot. The app measures later jumps against it too. */
     'clockChanged',
 ] as const;
 
@@ -21,6 +22,8 @@ export const guardEventSchema = v.object({
     key: idSchema,
     clock: clockReadingSchema,
     utcOffsetMin: utcOffsetSchema,
+    /** The end of the window, while it is pinned. */
+    until: v.nullish(v.number()),
 });
 
 export type GuardEventType = (typeof GUARD_EVENT_TYPES)[number];

@@ -73,9 +73,7 @@ function listLayers(session: FinishedSession): Stretch[] {
         ...listClosedPauses(session).map((pause): Stretch => ({ ...pause, cause: 'paused' })),
         ...session.unlocks.map((unlock): Stretch => ({ ...unlock, cause: 'unlocked' })),
         ...(session.rules?.protectionOn ? [] : [{ ...always, cause: 'notProtected' } as const]),
-        ...(session.rules?.selectionToken || session.shieldApplied
-            ? []
-            : [{ ...always, cause: 'noSelection' } as const]),
+        ...(session.hadSelection ? [] : [{ ...always, cause: 'noSelection' } as const]),
         ...interpretGuardLog(session),
     ];
 }

@@ -118,7 +118,7 @@ export function applyRoutineSettings(routine: Routine, settings: RoutineSettings
     return { ...routine, ...settings, enabled: routine.enabled || settings.mode === 'timer' };
 }
 
-/** The values that follow from choosing `type`.  With `usesTemplate`, they include that type's usual timing. */
+/** The values that follow from choosing `type`. With `usesTemplate`, they include that type's usual timing. */
 export function getValuesForType(
     type: SessionType,
     values: RoutineFormValues,

@@ -30,11 +30,12 @@ export class OccurrenceQueue {
                 next = candidate;
             }
         }
-        if (next === null || freeAt > until) {
-            return null;
-        }
-        this.waiting.splice(this.waiting.indexOf(next), 1);
-        return next;
+        return next === null || freeAt > until ? null : this.takeByKey(next.key);
+    }
+
+    takeByKey(key: string): Occurrence | null {
+        const index = this.waiting.findIndex(occurrence => occurrence.key === key);
+        return index < 0 ? null : (this.waiting.splice(index, 1)[0] ?? null);
     }
 
     /** Cuts `ownEnd` short when a schedule that needs a tag to stop comes due during a session that needs none. */

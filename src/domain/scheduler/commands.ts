@@ -2,9 +2,9 @@ import type { Routine } from '../routines/routine';
 import { getSessionRef, type LiveSession } from '../sessions/session';
 import { createLiveSession, listStartableOccurrences } from '../sessions/start';
 import { finishSession } from '../sessions/transitions';
-import type { SchedulerContext, SchedulerUpdate } from './advance';
+import type { SchedulerUpdate } from './advance';
 import { isPending, markTaken } from './cursors';
-import type { SchedulerState } from './schedulerState';
+import type { SchedulerContext, SchedulerState } from './schedulerState';
 
 // Each command expects a state that has been advanced to `context.clock`.
 

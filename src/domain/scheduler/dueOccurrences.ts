@@ -49,8 +49,11 @@ export function listDueOccurrences(
     return due.sort(compareOccurrences);
 }
 
-function resolveInEventZone(occurrence: Occurrence, { clock, utcOffsetMin }: GuardEvent): Occurrence {
-    return occurrence.zone(clock.wallMs) === utcOffsetMin
-        ? occurrence
-        : createOccurrence(occurrence.routine, occurrence.date, () => utcOffsetMin);
+/** An offset says nothing about daylight saving later that night, so the end is the one that the guard pinned. */
+function resolveInEventZone(occurrence: Occurrence, { clock, utcOffsetMin, until }: GuardEvent): Occurrence {
+    if (occurrence.zone(clock.wallMs) === utcOffsetMin) {
+        return occurrence;
+    }
+    const resolved = createOccurrence(occurrence.routine, occurrence.date, () => utcOffsetMin);
+    return { ...resolved, end: until ?? resolved.end };
 }

@@ -1,7 +1,11 @@
 import * as v from 'valibot';
 import { clockReadingSchema, idSchema, instantSchema, localDateSchema, utcOffsetSchema } from '../fieldSchemas';
+import type { AuthorizationState } from '../guard/authorization';
+import type { Routine } from '../routines/routine';
 import { encodeSession, liveSessionSchema } from '../sessions/sessionSchema';
+import type { ClockReading } from '../time/clockReading';
 import { DAY_MS, toIsoString } from '../time/units';
+import type { TimeZone } from '../time/zone';
 
 /** How far past `checkedAt` the guard plan reaches, and so how far catching up records sessions. */
 export const PLAN_HORIZON_MS = 60 * DAY_MS;
@@ -31,6 +35,14 @@ export const schedulerStateSchema = v.object({
 
 export type RoutineCursor = v.InferOutput<typeof cursorSchema>;
 export type SchedulerState = v.InferOutput<typeof schedulerStateSchema>;
+
+export interface SchedulerContext {
+    routines: readonly Routine[];
+    clock: ClockReading;
+    zone: TimeZone;
+    authorization: AuthorizationState;
+    createId: () => string;
+}
 
 export const INITIAL_SCHEDULER_STATE: SchedulerState = {
     live: null,

@@ -67,6 +67,8 @@ export interface Session<Time = Instant> {
     unlockAttempts: number;
     emergencyExitAt: Time | null;
     authStateAtStart: AuthorizationState;
+    /** Whether apps were chosen. A backup drops `rules.selectionToken`, so that cannot tell. */
+    hadSelection: boolean;
     shieldApplied: boolean;
     guardLog: GuardLogEntry<Time>[];
     clockJumps: { at: Time; deltaMs: number }[];
@@ -164,6 +166,7 @@ export function createBlankSession(identity: SessionIdentity, plannedEnd: Instan
         unlockAttempts: 0,
         emergencyExitAt: null,
         authStateAtStart: 'unavailable',
+        hadSelection: false,
         shieldApplied: false,
         guardLog: [],
         clockJumps: [],

@@ -59,6 +59,7 @@ const commonEntries = {
     unlockAttempts: countSchema,
     emergencyExitAt: v.nullish(instantSchema, null),
     authStateAtStart: v.picklist(AUTHORIZATION_STATES),
+    hadSelection: v.boolean(),
     shieldApplied: v.boolean(),
     guardLog: v.optional(v.array(v.object({ type: v.picklist(GUARD_EVENT_TYPES), at: instantSchema })), () => []),
     clockJumps: v.optional(v.array(v.object({ at: instantSchema, deltaMs: v.number() })), () => []),

@@ -52,6 +52,7 @@ export function createLiveSession({
         occurrenceKey: occurrence?.key ?? null,
         plannedStart: occurrence?.start ?? at,
         authStateAtStart: authorization,
+        hadSelection: routine.selectionToken !== null,
     };
 }
 

@@ -7,7 +7,7 @@ import { findOpenPause, getPauseDeadline, getUnlockDeadline, listClosedPauses, t
 export const UNLOCK_MIN = 5;
 export const EMERGENCY_EXIT_DELAY_MIN = 10;
 
-const ABANDON_LIMIT_MS = 60 * SECOND_MS;
+export const ABANDON_LIMIT_MS = 60 * SECOND_MS;
 
 /** Keeps recorded instants in order when the clock was set back. */
 function clampToRecordedTime(session: Session, now: Instant): Instant {

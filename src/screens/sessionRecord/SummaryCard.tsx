@@ -7,7 +7,6 @@ import SessionHeadline from '../../components/SessionHeadline';
 import StatusChip from '../../components/StatusChip';
 import { SESSION_TYPE_LABELS } from '../../constants/labels';
 import { END_REASON_LABELS, listSessionMarks } from '../../constants/sessionText';
-import { getShieldToken } from '../../domain/guard/shieldStatus';
 import type { FinishedSession } from '../../domain/sessions/session';
 import { formatMinutes } from '../../domain/time/format';
 import { MINUTE_MS } from '../../domain/time/units';
@@ -20,12 +19,19 @@ function formatClockJump({ deltaMs }: FinishedSession['clockJumps'][number]): st
     return `${formatMinutes(Math.abs(deltaMs) / MINUTE_MS)} ${deltaMs > 0 ? 'forward' : 'back'}`;
 }
 
-function formatShieldOutcome({ shieldApplied, rules, authStateAtStart, origin, state }: FinishedSession): string {
+function formatShieldOutcome({
+    shieldApplied,
+    hadSelection,
+    rules,
+    authStateAtStart,
+    origin,
+    state,
+}: FinishedSession): string {
     const wasLeftToGuard = origin === 'schedule' && state === 'completed' && authStateAtStart === 'authorized';
     if (shieldApplied) {
         return 'Applied';
     }
-    return wasLeftToGuard && rules && getShieldToken(rules) ? 'Not confirmed' : 'Not applied';
+    return wasLeftToGuard && rules?.protectionOn && hadSelection ? 'Not confirmed' : 'Not applied';
 }
 
 const SummaryCard: React.FC<SummaryCardProps> = ({ session }) => {

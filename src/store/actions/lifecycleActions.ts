@@ -3,6 +3,7 @@ import { ignoreError } from '../../utils/taskQueue';
 import type { AppThunk, SyncThunk } from '../createStore';
 import { NewerFormatError } from '../persistence/Repository';
 import { enqueueEffects, runAction } from '../runAction';
+import { invalidateOutputs } from '../runtime';
 import { appStateChanged } from '../slices/appSlice';
 import { deviceStateRead } from '../slices/deviceSlice';
 import { changesApplied } from '../slices/events';
@@ -12,7 +13,10 @@ import { readDeviceState } from './permissionActions';
 
 /** Reads the core records, then catches up. After a failed read it writes nothing and leaves the guard as it is. */
 export function launchApp(): AppThunk {
-    return async (dispatch, _getState, { repository, device }) => {
+    return async (dispatch, getState, { repository, device }) => {
+        if (getState().app.loadStatus === 'ready') {
+            return dispatch(refreshApp());
+        }
         dispatch(deviceStateRead({ syncedAt: device.clock.getReading().wallMs }));
         try {
             dispatch(changesApplied(await repository.loadCore()));
@@ -36,8 +40,8 @@ export function refreshApp(): AppThunk {
         await dispatch(
             runAction(async () => {
                 await dispatch(readDeviceState());
-                delete runtime.sentOutputs.notifications;
-                delete runtime.sentOutputs.alarms;
+                invalidateOutputs(runtime, ['notifications', 'alarms', 'motion']);
+                // iOS ends a live activity after eight hours, so it is started again, not updated.
                 delete runtime.sentOutputs.liveActivity;
             }),
         );

@@ -1,7 +1,7 @@
 import { EMERGENCY_EXIT_SENTENCE } from '../../constants/sessionText';
 import type { TagAction } from '../../domain/routines/routine';
-import type { SchedulerContext } from '../../domain/scheduler/advance';
 import { startByHand, stopLiveSession } from '../../domain/scheduler/commands';
+import type { SchedulerContext } from '../../domain/scheduler/schedulerState';
 import type { LiveSession, SessionRef } from '../../domain/sessions/session';
 import {
     beginEmergencyExit,

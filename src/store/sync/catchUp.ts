@@ -1,6 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 import type { GuardEvent } from '../../domain/guard/events';
-import { advanceScheduler, type SchedulerContext } from '../../domain/scheduler/advance';
+import { advanceScheduler } from '../../domain/scheduler/advance';
+import type { SchedulerContext } from '../../domain/scheduler/schedulerState';
 import { type FinishedSession, getGuardKey } from '../../domain/sessions/session';
 import { recordGuardEvent } from '../../domain/sessions/transitions';
 import { MINUTE_MS } from '../../domain/time/units';

@@ -55,6 +55,7 @@ describe('the guard summary', () => {
     const unconfirmed = buildSession('2027-01-10T23:00', '2027-01-11T07:00', {
         rules: buildRoutine({ protectionOn: true, selectionToken: 'token' }),
         authStateAtStart: 'authorized',
+        hadSelection: true,
     });
     const confirmed: FinishedSession = {
         ...unconfirmed,

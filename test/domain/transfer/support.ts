@@ -85,6 +85,7 @@ const sessionArbitrary = fc
         endOffsetMin: offsetArbitrary,
         pauseCount: fc.nat(20),
         unlockAttempts: fc.nat(2000),
+        hadSelection: fc.boolean(),
         shieldApplied: fc.boolean(),
         moodRating: fc.option(fc.integer({ min: 1, max: 5 })),
         note: noteArbitrary,

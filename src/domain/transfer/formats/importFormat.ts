@@ -1,8 +1,9 @@
 import type { SessionType } from '../../routines/routine';
 import { createFinishedSession, type FinishedSession, MOOD_RATING } from '../../sessions/session';
-import { HOUR_MS, MINUTE_MS } from '../../time/units';
+import { ABANDON_LIMIT_MS } from '../../sessions/transitions';
+import { HOUR_MS } from '../../time/units';
 import { toTimeOfDay } from '../../time/zone';
-import type { RowReader } from '../RowReader';
+import { RowReader } from '../RowReader';
 import type { CellTime } from '../timeCells';
 
 /** What a row says about its session. */
@@ -24,9 +25,6 @@ export interface ImportFormat {
     readRow(row: RowReader): SessionRow;
 }
 
-/** Tracking that was stopped this soon was started by mistake, and stays out of the figures. */
-const MAX_ABANDONED_MS = MINUTE_MS;
-
 const NAP = { maxLengthMs: 3 * HOUR_MS, earliestStart: '09:00', latestStart: '20:00' };
 
 /** The sleep trackers do not say which of their records are naps. */
@@ -47,7 +45,7 @@ export function createImportedSession(appName: string, { start, end, fields }: S
     return createFinishedSession({
         name: appName,
         origin: 'imported',
-        state: lengthMs <= MAX_ABANDONED_MS ? 'abandoned' : 'completed',
+        state: lengthMs <= ABANDON_LIMIT_MS ? 'abandoned' : 'completed',
         actualStart: start.instant,
         startOffsetMin: start.offsetMin,
         end: end.instant,
