@@ -1,19 +1,16 @@
 import React from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { space } from '../theme';
+import { gapStyles } from './gapStyles';
 
 interface ColumnProps extends ViewProps {
-    gap?: keyof typeof space | 'none';
+    gap?: keyof typeof gapStyles;
     centered?: boolean;
     /** Takes the free width of the row that it is in. */
     fill?: boolean;
 }
 
 const Column: React.FC<ColumnProps> = ({ gap = 'sm', centered, fill, style, ...viewProps }) => (
-    <View
-        {...viewProps}
-        style={[gap !== 'none' && { gap: space[gap] }, centered && styles.centered, fill && styles.fill, style]}
-    />
+    <View {...viewProps} style={[gapStyles[gap], centered && styles.centered, fill && styles.fill, style]} />
 );
 
 const styles = StyleSheet.create({

@@ -1,9 +1,9 @@
 import React from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { space } from '../theme';
+import { gapStyles } from './gapStyles';
 
 interface RowProps extends ViewProps {
-    gap?: keyof typeof space;
+    gap?: keyof typeof gapStyles;
     /** Moves what does not fit to the next line, as large text needs. */
     wrap?: boolean;
     /** Pushes the first and last child to the edges. */
@@ -11,10 +11,7 @@ interface RowProps extends ViewProps {
 }
 
 const Row: React.FC<RowProps> = ({ gap = 'sm', wrap, spread, style, ...viewProps }) => (
-    <View
-        {...viewProps}
-        style={[styles.row, { gap: space[gap] }, wrap && styles.wrap, spread && styles.spread, style]}
-    />
+    <View {...viewProps} style={[styles.row, gapStyles[gap], wrap && styles.wrap, spread && styles.spread, style]} />
 );
 
 const styles = StyleSheet.create({

@@ -1,6 +1,6 @@
 import type { LocalDate, Month } from './calendar';
 import { DAY_MS, type Instant, MINUTE_MS, SECOND_MS } from './units';
-import { type TimeOfDay, toMinuteOfDay } from './zone';
+import { type TimeOfDay, toMinuteOfDay, toTimeOfDay } from './zone';
 
 export interface RegionalSettings {
     /** A BCP 47 language tag. */
@@ -30,27 +30,29 @@ export interface Formatter {
     formatWeekday(weekday: number, style?: DateStyle): string;
 }
 
+const INTL_STYLES = { ...DATE_STYLES, time12Hour: { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' } } as const;
+
 const FIRST_SUNDAY_OF_EPOCH = 3 * DAY_MS;
 
 /** Formats wall-clock values in UTC, because Hermes needs polyfills for named zones. */
 export function createFormatter({ locale, uses24HourClock }: RegionalSettings): Formatter {
-    const timeStyle: Intl.DateTimeFormatOptions = uses24HourClock
-        ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
-        : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' };
-    const styles = { ...DATE_STYLES, time: timeStyle };
     // Constructing an Intl.DateTimeFormat costs far more than using one.
-    const cache: Partial<Record<keyof typeof styles, Intl.DateTimeFormat>> = {};
+    const cache: Partial<Record<keyof typeof INTL_STYLES, Intl.DateTimeFormat>> = {};
 
-    const formatUtc = (instant: Instant, style: keyof typeof styles): string => {
-        cache[style] ??= new Intl.DateTimeFormat(locale, { ...styles[style], timeZone: 'UTC' });
+    const formatUtc = (instant: Instant, style: keyof typeof INTL_STYLES): string => {
+        cache[style] ??= new Intl.DateTimeFormat(locale, { ...INTL_STYLES[style], timeZone: 'UTC' });
         return cache[style].format(instant);
     };
     const formatDate: Formatter['formatDate'] = (date, style = 'weekdayDayMonth') =>
         formatUtc(Date.parse(`${date}T00:00:00.000Z`), style);
 
+    // On Android, Hermes prints 00:15 as 24:15 when asked for the h23 hour cycle.
+    const formatTime: Formatter['formatTime'] = (instant, offsetMin) =>
+        uses24HourClock ? toTimeOfDay(instant, offsetMin) : formatUtc(instant + offsetMin * MINUTE_MS, 'time12Hour');
+
     return {
-        formatTime: (instant, offsetMin) => formatUtc(instant + offsetMin * MINUTE_MS, 'time'),
-        formatTimeOfDay: time => formatUtc(toMinuteOfDay(time) * MINUTE_MS, 'time'),
+        formatTime,
+        formatTimeOfDay: time => formatTime(0, toMinuteOfDay(time)),
         formatDate,
         formatMonth: (month, style = 'monthYear') => formatDate(`${month}-01`, style),
         formatWeekday: (weekday, style = 'weekdayShort') => formatUtc(FIRST_SUNDAY_OF_EPOCH + weekday * DAY_MS, style),

@@ -1,8 +1,7 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useEffect, useState } from 'react';
-import { type FieldErrors, useForm, type UseFormReturn } from 'react-hook-form';
+import { type FieldErrors, type Resolver, useForm, type UseFormReturn } from 'react-hook-form';
 import { v4 as createUuid } from 'uuid';
-import type { GenericSchema } from 'valibot';
+import * as v from 'valibot';
 import { formatStopsFirst } from '../../constants/sessionText';
 import { useShowToast } from '../../context/ToastContext';
 import { needsNotifications } from '../../domain/guard/readiness';
@@ -36,7 +35,15 @@ export interface RoutineEditor {
     confirmDelete: () => Promise<void>;
 }
 
-const resolver = valibotResolver(routineFormSchema as GenericSchema<RoutineFormValues, RoutineSettings>);
+// Metro would bundle valibot a second time for the resolver in @hookform/resolvers.
+const resolveForm: Resolver<RoutineFormValues, unknown, RoutineSettings> = values => {
+    const result = v.safeParse(routineFormSchema, values);
+    if (result.success) {
+        return { values: result.output, errors: {} };
+    }
+    const errors = result.issues.map(issue => [v.getDotPath(issue), { type: issue.type, message: issue.message }]);
+    return { values: {}, errors: Object.fromEntries(errors) };
+};
 
 export function useRoutineEditor({ routineId, template, pickedToken }: RootRoutes['RoutineEditor']): RoutineEditor {
     const { dispatch, getState } = useAppStore();
@@ -58,7 +65,7 @@ export function useRoutineEditor({ routineId, template, pickedToken }: RootRoute
         );
     });
     const [defaultValues] = useState(() => toFormValues(original, today));
-    const form = useForm({ defaultValues, resolver });
+    const form = useForm({ defaultValues, resolver: resolveForm });
     const allowLeaving = useDiscardPrompt(form.formState.isDirty);
 
     useEffect(() => {
