@@ -8,6 +8,7 @@ import type {
     DeviceViews,
 } from '../../src/device/DeviceViews';
 import { formatMinutes } from '../../src/domain/time/format';
+import { DARK_PALETTE, LIGHT_PALETTE } from '../../src/theme';
 import type { Preview, PreviewProps } from '../phone/preview';
 import FormSheet from './FormSheet';
 
@@ -62,7 +63,7 @@ const ActivityReportView: React.FC<ActivityReportViewProps & PreviewProps> = ({
         ...Object.entries(minutesByApp).map(([name, minutes]) => [name, formatMinutes(minutes * dayCount)]),
     ];
     return (
-        <View style={style}>
+        <View style={[style, { backgroundColor: (colorScheme === 'dark' ? DARK_PALETTE : LIGHT_PALETTE).colors.card }]}>
             <ul className="system-report" aria-label="System activity report" data-scheme={colorScheme}>
                 {rows.map(([label, figure]) => (
                     <li key={label}>

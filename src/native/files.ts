@@ -3,7 +3,7 @@ import {
     exists,
     mkdir,
     moveFile,
-    readFile,
+    read,
     stat,
     unlink,
     writeFile,
@@ -28,6 +28,9 @@ const IMPORT_DIRECTORY = `${CachesDirectoryPath}/imports`;
 /** Another app supplies the name of a picked file, so that name is never used in a path. */
 const IMPORT_FILE_NAME = 'import';
 
+/** Decoding base64 blocks Hermes for about 0.2 s per megabyte, so a file is read in pieces. */
+const READ_CHUNK_BYTES = 128 * 1024;
+
 export function createFiles(): Files {
     return {
         async shareFile({ name, mimeType, text }) {
@@ -43,17 +46,25 @@ export function createFiles(): Files {
                 return null;
             }
             const path = await copyToImportDirectory(document.uri);
-            return {
-                name: document.name ?? IMPORT_FILE_NAME,
-                sizeBytes: v.parse(countSchema, (await stat(path)).size),
-                readBytes: async () => base64.decode(await readFile(path, 'base64')),
-            };
+            const sizeBytes = v.parse(countSchema, (await stat(path)).size);
+            return { name: document.name ?? IMPORT_FILE_NAME, sizeBytes, readBytes: () => readBytes(path, sizeBytes) };
         },
 
         async deleteCachedFiles() {
             await Promise.all([deleteDirectory(EXPORT_DIRECTORY), deleteDirectory(IMPORT_DIRECTORY)]);
         },
     };
+}
+
+async function readBytes(path: string, sizeBytes: number): Promise<Uint8Array> {
+    const bytes = new Uint8Array(sizeBytes);
+    for (let offset = 0; offset < sizeBytes; offset += READ_CHUNK_BYTES) {
+        bytes.set(
+            base64.decode(await read(path, Math.min(READ_CHUNK_BYTES, sizeBytes - offset), offset, 'base64')),
+            offset,
+        );
+    }
+    return bytes;
 }
 
 async function pickDocument(): Promise<DocumentPickerResponse | null> {

@@ -1,8 +1,8 @@
-import { Platform } from 'react-native';
 import type { SettingsPage, System } from '../../src/device/System';
 import type { Settings } from '../../src/domain/settings/settings';
 import type { RegionalSettings } from '../../src/domain/time/format';
 import { Emitter } from './Emitter';
+import type { Platform } from './PhoneContext';
 import { Prompt } from './Prompt';
 import { StateHolder } from './StateHolder';
 

@@ -1,27 +1,25 @@
 import * as v from 'valibot';
 import { type ActivityReport, REPORT_DAY_COUNTS } from '../../device/ActivityReport';
 import type { DeviceServices } from '../../device/Device';
-import { AUTHORIZATION_STATES } from '../../domain/guard/authorization';
 import { shiftDate } from '../../domain/time/calendar';
 import { toLocalDate } from '../../domain/time/zone';
 import { getQueryStart, sumDailyUsage } from '../../domain/usage/dailyUsage';
 import { decodeUsageCache, encodeUsageCache, getFirstUncachedDate } from '../../domain/usage/usageCache';
 import { usageEventsSchema } from '../../domain/usage/usageEvents';
 import { rankTopApps, sumUsageSince } from '../../domain/usage/usageTotals';
+import { createPermission } from '../permission';
 import NativeUsageAndroid from '../specs/NativeUsageAndroid';
 import { requireModule } from './requireModule';
 
 const CACHE_KEY = 'usage';
 
-const permissionSchema = v.picklist(AUTHORIZATION_STATES);
 const labelsSchema = v.record(v.string(), v.string());
 
 export function createUsageReport({ storage, clock }: Pick<DeviceServices, 'storage' | 'clock'>): ActivityReport {
     const nativeUsage = requireModule(NativeUsageAndroid, 'NativeUsageAndroid');
 
     return {
-        permissionState: async () => v.parse(permissionSchema, await nativeUsage.getPermissionState()),
-        requestPermission: async () => v.parse(permissionSchema, await nativeUsage.requestPermission()),
+        ...createPermission(nativeUsage),
 
         async report(interval) {
             const now = clock.getReading().wallMs;

@@ -2,25 +2,20 @@ import React, { useDeferredValue, useState } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
 import CenteredMessage from '../../components/CenteredMessage';
-import ChoiceGroup from '../../components/ChoiceGroup';
-import Column from '../../components/Column';
 import PendingContent from '../../components/PendingContent';
 import PillButton from '../../components/PillButton';
 import RoundButton from '../../components/RoundButton';
 import Row from '../../components/Row';
 import ScreenShell from '../../components/ScreenShell';
-import SearchField from '../../components/SearchField';
-import { SESSION_TYPE_LABELS } from '../../constants/labels';
 import type { HistoryFilter } from '../../domain/sessions/historyFilter';
 import type { FinishedSession } from '../../domain/sessions/session';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { space } from '../../theme';
 import { formatCount } from '../../utils/text';
 import ExportButton from '../transfer/ExportButton';
+import HistoryFilters from './HistoryFilters';
 import SessionRow from './SessionRow';
 import { type MonthSection, useHistoryPages } from './useHistoryPages';
-
-const TYPE_FILTER_LABELS = { all: 'All', ...SESSION_TYPE_LABELS };
 
 const HistoryScreen: React.FC = () => {
     const navigation = useRootNavigation();
@@ -39,12 +34,6 @@ const HistoryScreen: React.FC = () => {
             />
             <ExportButton />
         </>
-    );
-    const filters = (
-        <Column style={styles.filters}>
-            <SearchField label="Search notes" value={query} onChange={setQuery} />
-            <ChoiceGroup label="Filter by type" options={TYPE_FILTER_LABELS} value={type} onChange={setType} />
-        </Column>
     );
     const emptyMessage = isFiltered ? (
         <CenteredMessage icon="search" title="No matching sessions" message="Try another word, or another type." />
@@ -67,14 +56,17 @@ const HistoryScreen: React.FC = () => {
                 sections={pages.sections}
                 renderItem={renderSession}
                 renderSectionHeader={renderMonthHeading}
-                ListHeaderComponent={filters}
+                ListHeaderComponent={
+                    <HistoryFilters type={type} query={query} onChangeType={setType} onChangeQuery={setQuery} />
+                }
                 ListEmptyComponent={pages.status === 'ready' ? emptyMessage : null}
                 ListFooterComponent={
                     pages.status === 'ready' ? null : <PendingContent load={pages} subject="your history" />
                 }
                 onEndReached={pages.loadMore}
-                initialNumToRender={8}
-                windowSize={7}
+                initialNumToRender={6}
+                maxToRenderPerBatch={5}
+                windowSize={5}
                 stickySectionHeadersEnabled={false}
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={styles.content}
@@ -102,7 +94,7 @@ function renderMonthHeading({ section }: { section: MonthSection }): React.JSX.E
 
 const styles = StyleSheet.create({
     content: { flexGrow: 1, padding: space.md },
-    filters: { marginBottom: space.sm },
+
     month: { paddingVertical: space.sm },
 });
 

@@ -4,7 +4,7 @@ import BedtimeSection from './BedtimeSection';
 import FocusSection from './FocusSection';
 import GuardSection from './GuardSection';
 import MoodSection from './MoodSection';
-import DeferredMount from './parts/DeferredMount';
+import DeferredMount from '../../components/DeferredMount';
 import SleepCard from './SleepCard';
 import SleepIndexCard from './SleepIndexCard';
 

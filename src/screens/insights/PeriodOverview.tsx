@@ -2,7 +2,7 @@ import React, { type PropsWithChildren, useDeferredValue, useState } from 'react
 import { StyleSheet } from 'react-native';
 import Column from '../../components/Column';
 import PendingContent from '../../components/PendingContent';
-import DeferredMount from './parts/DeferredMount';
+import DeferredMount from '../../components/DeferredMount';
 import PeriodCards from './PeriodCards';
 import PeriodPicker, { type PeriodChoice } from './PeriodPicker';
 import { usePeriodInsights } from './usePeriodInsights';

@@ -1,12 +1,14 @@
 import React from 'react';
 import { FormProvider } from 'react-hook-form';
 import Column from '../../components/Column';
+import DeferredMount from '../../components/DeferredMount';
 import InlineNotice from '../../components/InlineNotice';
 import PillButton from '../../components/PillButton';
 import ScreenShell from '../../components/ScreenShell';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { selectLiveSession } from '../../store/selectors';
 import type { RootScreenProps } from '../../types/navigation';
+import DiscardPrompt from './DiscardPrompt';
 import IdentityFields from './IdentityFields';
 import LockScreenSection from './LockScreenSection';
 import PauseSection from './PauseSection';
@@ -19,10 +21,11 @@ import WakeSection from './WakeSection';
 import WindDownSection from './WindDownSection';
 
 const RoutineEditorScreen: React.FC<RootScreenProps<'RoutineEditor'>> = ({ navigation, route }) => {
-    const { form, original, isNew, submitForm, confirmDelete } = useRoutineEditor(route.params);
+    const { form, original, isNew, allowLeavingRef, submitForm, confirmDelete } = useRoutineEditor(route.params);
     const isRunning = useAppSelector(state => selectLiveSession(state)?.routineId === original.id);
     return (
         <FormProvider {...form}>
+            <DiscardPrompt ref={allowLeavingRef} />
             <ScreenShell
                 title={isNew ? 'New routine' : 'Edit routine'}
                 onBack={navigation.goBack}
@@ -33,17 +36,24 @@ const RoutineEditorScreen: React.FC<RootScreenProps<'RoutineEditor'>> = ({ navig
                 <IdentityFields isNew={isNew} />
                 <Column>
                     <TimingSection original={original} />
-                    <ProtectionSection />
-                    <WindDownSection />
-                    <WakeSection />
-                    <SoundSection />
-                    <PauseSection />
-                    <TagSection />
-                    <LockScreenSection />
+                    <DeferredMount>
+                        <ProtectionSection />
+                        <WindDownSection />
+                        <WakeSection />
+                        <SoundSection />
+                        <PauseSection />
+                        <TagSection />
+                        <LockScreenSection />
+                        {!isNew && (
+                            <PillButton
+                                variant="dangerLink"
+                                icon="delete"
+                                label="Delete routine"
+                                onPress={confirmDelete}
+                            />
+                        )}
+                    </DeferredMount>
                 </Column>
-                {!isNew && (
-                    <PillButton variant="dangerLink" icon="delete" label="Delete routine" onPress={confirmDelete} />
-                )}
             </ScreenShell>
         </FormProvider>
     );

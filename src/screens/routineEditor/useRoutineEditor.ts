@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { type Ref, useEffect, useRef, useState } from 'react';
 import { type FieldErrors, type Resolver, useForm, type UseFormReturn } from 'react-hook-form';
 import { v4 as createUuid } from 'uuid';
 import * as v from 'valibot';
@@ -17,7 +17,6 @@ import { createDefaultRoutine, ROUTINE_TEMPLATES } from '../../domain/routines/t
 import { useAppStore } from '../../hooks/storeHooks';
 import { useAskPermission } from '../../hooks/useAskPermission';
 import { useDialogs } from '../../hooks/useDialogs';
-import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useToday } from '../../hooks/useTime';
 import { deleteRoutine, saveRoutine } from '../../store/actions/routineActions';
@@ -31,6 +30,8 @@ export interface RoutineEditor {
     /** The routine as it was when the editor opened. */
     original: Routine;
     isNew: boolean;
+    /** For `DiscardPrompt`. */
+    allowLeavingRef: Ref<() => void>;
     submitForm: () => Promise<void>;
     confirmDelete: () => Promise<void>;
 }
@@ -66,7 +67,11 @@ export function useRoutineEditor({ routineId, template, pickedToken }: RootRoute
     });
     const [defaultValues] = useState(() => toFormValues(original, today));
     const form = useForm({ defaultValues, resolver: resolveForm });
-    const allowLeaving = useDiscardPrompt(form.formState.isDirty);
+    const allowLeavingRef = useRef<() => void>(null);
+    const closeEditor = (): void => {
+        allowLeavingRef.current?.();
+        navigation.popTo('Tabs');
+    };
 
     useEffect(() => {
         if (pickedToken !== undefined) {
@@ -91,8 +96,7 @@ export function useRoutineEditor({ routineId, template, pickedToken }: RootRoute
     const saveSettings = async (settings: RoutineSettings): Promise<void> => {
         const routine = applyRoutineSettings(original, settings);
         await dispatch(saveRoutine(routine));
-        allowLeaving();
-        navigation.popTo('Tabs');
+        closeEditor();
         await askNewlyNeededPermission('notifications', routine, needsNotifications);
         await askNewlyNeededPermission('alarms', routine, ({ endAlert }) => endAlert === 'alarm');
     };
@@ -108,8 +112,7 @@ export function useRoutineEditor({ routineId, template, pickedToken }: RootRoute
         });
         if (isConfirmed) {
             await dispatch(deleteRoutine(original.id));
-            allowLeaving();
-            navigation.popTo('Tabs');
+            closeEditor();
         }
     };
 
@@ -122,5 +125,12 @@ export function useRoutineEditor({ routineId, template, pickedToken }: RootRoute
 
     useEffect(() => () => dispatch(releaseDraftSelections()), [dispatch]);
 
-    return { form, original, isNew, submitForm: form.handleSubmit(saveSettings, reportErrors), confirmDelete };
+    return {
+        form,
+        original,
+        isNew,
+        allowLeavingRef,
+        submitForm: form.handleSubmit(saveSettings, reportErrors),
+        confirmDelete,
+    };
 }

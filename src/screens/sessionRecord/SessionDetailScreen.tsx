@@ -1,4 +1,5 @@
 import React from 'react';
+import DeferredMount from '../../components/DeferredMount';
 import PillButton from '../../components/PillButton';
 import ScreenShell from '../../components/ScreenShell';
 import { useShowToast } from '../../context/ToastContext';
@@ -45,10 +46,12 @@ const SessionDetail: React.FC<{ session: FinishedSession }> = ({ session }) => {
             footer={draft.isEdited && <PillButton variant="primary" label="Save" onPress={saveChanges} />}>
             <SummaryCard session={session} />
             <ProtectionRecordCard session={session} />
-            <JournalCard draft={draft} />
-            <SleepCheckInCard session={session} />
-            <CalendarButton session={session} />
-            <PillButton variant="dangerLink" icon="delete" label="Delete session" onPress={deleteWithUndo} />
+            <DeferredMount>
+                <JournalCard draft={draft} />
+                <SleepCheckInCard session={session} />
+                <CalendarButton session={session} />
+                <PillButton variant="dangerLink" icon="delete" label="Delete session" onPress={deleteWithUndo} />
+            </DeferredMount>
         </ScreenShell>
     );
 };

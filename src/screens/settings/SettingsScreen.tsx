@@ -1,5 +1,6 @@
 import React from 'react';
 import Column from '../../components/Column';
+import DeferredMount from '../../components/DeferredMount';
 import InlineNotice from '../../components/InlineNotice';
 import RowGroup from '../../components/RowGroup';
 import ScreenShell from '../../components/ScreenShell';
@@ -38,19 +39,21 @@ const SettingsScreen: React.FC = () => {
         <ScreenShell title="Settings">
             <Column gap="xl">
                 <PreferenceRows />
-                <PermissionRows />
-                <TransferRows />
-                <RowGroup title="Dusklatch">
-                    <SettingRow
-                        icon="info"
-                        label="About"
-                        description="Privacy, limits and disclaimer"
-                        onPress={() => navigation.navigate('About')}
-                    />
-                    <SettingRow icon="delete" color="caution" label="Delete all data" onPress={confirmDeleteAll} />
-                </RowGroup>
+                <DeferredMount>
+                    <PermissionRows />
+                    <TransferRows />
+                    <RowGroup title="Dusklatch">
+                        <SettingRow
+                            icon="info"
+                            label="About"
+                            description="Privacy, limits and disclaimer"
+                            onPress={() => navigation.navigate('About')}
+                        />
+                        <SettingRow icon="delete" color="caution" label="Delete all data" onPress={confirmDeleteAll} />
+                    </RowGroup>
+                    <InlineNotice text={NOT_MEDICAL_NOTICE} />
+                </DeferredMount>
             </Column>
-            <InlineNotice text={NOT_MEDICAL_NOTICE} />
         </ScreenShell>
     );
 };

@@ -1,6 +1,6 @@
 import React, { type PropsWithChildren, useDeferredValue } from 'react';
 
-/** Mounts content that starts off screen in a later, interruptible render, so that what is on screen appears first. */
+/** Mounts the lower part of a screen in a later, interruptible render, so that its top appears first. */
 const DeferredMount: React.FC<PropsWithChildren> = ({ children }) => (useDeferredValue(true, false) ? children : null);
 
 export default DeferredMount;
