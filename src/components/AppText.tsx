@@ -22,7 +22,7 @@ const AppText: React.FC<AppTextProps> = ({ variant = 'body', color = 'text', cen
 };
 
 const styles = StyleSheet.create({
-    base: { flexShrink: 1, maxWidth: '100%' },
+    base: { flexShrink: 1, maxWidth: '100%', fontWeight: fontWeight.regular },
     centered: { textAlign: 'center' },
     caption: { fontSize: fontSize.caption, lineHeight: 18 },
     captionStrong: { fontSize: fontSize.caption, lineHeight: 18, fontWeight: fontWeight.semibold },

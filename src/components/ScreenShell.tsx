@@ -40,7 +40,12 @@ const ScreenShell: React.FC<ScreenShellProps> = ({ title, onBack, actions, foote
             <KeyboardAvoidingView behavior="padding" style={styles.fill}>
                 <View style={[styles.header, !onBack && styles.headerWithoutBack]}>
                     {onBack && <RoundButton icon="back" label="Back" onPress={onBack} />}
-                    <AppText variant="title" role="heading" maxFontSizeMultiplier={MAX_TITLE_SCALE} style={styles.fill}>
+                    <AppText
+                        variant="title"
+                        role="heading"
+                        numberOfLines={2}
+                        maxFontSizeMultiplier={MAX_TITLE_SCALE}
+                        style={styles.fill}>
                         {title}
                     </AppText>
                     {actions}

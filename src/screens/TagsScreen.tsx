@@ -1,10 +1,9 @@
-import React from 'react';
+import React, { type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import AppText from '../components/AppText';
 import BorderedCard from '../components/BorderedCard';
 import CenteredMessage from '../components/CenteredMessage';
-import Column from '../components/Column';
 import InlineNotice from '../components/InlineNotice';
-import LineIcon from '../components/LineIcon';
 import PillButton from '../components/PillButton';
 import RoundButton from '../components/RoundButton';
 import Row from '../components/Row';
@@ -22,6 +21,7 @@ import { useInstantFormatter } from '../hooks/useTime';
 import { saveTag, unlinkTag } from '../store/actions/tagActions';
 import { scanTag } from '../store/actions/tagGate';
 import { selectHasNfc, selectLiveSession } from '../store/selectors';
+import { space } from '../theme';
 import type { RootScreenProps } from '../types/navigation';
 
 const TagsScreen: React.FC<RootScreenProps<'Tags'>> = ({ navigation }) => {
@@ -67,6 +67,23 @@ const TagsScreen: React.FC<RootScreenProps<'Tags'>> = ({ navigation }) => {
         }
     };
 
+    const renderActions = (tag: Tag): ReactNode => (
+        <Row gap="none">
+            <RoundButton
+                icon="edit"
+                color="accent"
+                label={`Rename ${tag.label}`}
+                onPress={() => askLabel('Rename tag', tag.id, tag.label)}
+            />
+            <RoundButton
+                icon="delete"
+                color="caution"
+                label={`Unlink ${tag.label}`}
+                onPress={() => confirmUnlink(tag)}
+            />
+        </Row>
+    );
+
     return (
         <ScreenShell
             title="Tags"
@@ -82,28 +99,10 @@ const TagsScreen: React.FC<RootScreenProps<'Tags'>> = ({ navigation }) => {
                 />
             )}
             {tags.map(tag => (
-                <BorderedCard key={tag.id}>
-                    <Row>
-                        <LineIcon name="tag" color="accent" />
-                        <Column gap="none" fill>
-                            <AppText variant="heading">{tag.label}</AppText>
-                            <AppText variant="caption" color="secondary">
-                                Last scan: {formatDayAndTime(tag.lastSeenAt ?? tag.linkedAt)}
-                            </AppText>
-                        </Column>
-                        <RoundButton
-                            icon="edit"
-                            color="accent"
-                            label={`Rename ${tag.label}`}
-                            onPress={() => askLabel('Rename tag', tag.id, tag.label)}
-                        />
-                        <RoundButton
-                            icon="delete"
-                            color="caution"
-                            label={`Unlink ${tag.label}`}
-                            onPress={() => confirmUnlink(tag)}
-                        />
-                    </Row>
+                <BorderedCard key={tag.id} icon="tag" title={tag.label} action={renderActions(tag)} style={styles.card}>
+                    <AppText variant="caption" color="secondary">
+                        Last scan: {formatDayAndTime(tag.lastSeenAt ?? tag.linkedAt)}
+                    </AppText>
                 </BorderedCard>
             ))}
             {tags.length > 0 && (
@@ -112,5 +111,9 @@ const TagsScreen: React.FC<RootScreenProps<'Tags'>> = ({ navigation }) => {
         </ScreenShell>
     );
 };
+
+const styles = StyleSheet.create({
+    card: { gap: 0, paddingTop: space.xs, paddingRight: space.xs },
+});
 
 export default TagsScreen;

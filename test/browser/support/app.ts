@@ -27,7 +27,7 @@ export class AppDriver {
         return this.page.locator('[role=dialog]:not(#preview *)');
     }
 
-    getControl(role, name: string | RegExp) {
+    getControl(role: Parameters<Page['getByRole']>[0], name: string | RegExp) {
         return this.screen.getByRole(role, { name, exact: true });
     }
 
