@@ -23,6 +23,7 @@ const STATUS_STYLES: Record<ShieldStatus, { color: TextColor; icon: LineIconName
     noSelection: OFF_BY_FAULT,
     selectionLost: OFF_BY_FAULT,
     failed: OFF_BY_FAULT,
+    liftFailed: OFF_BY_FAULT,
 };
 
 /** States whether the live session's shield is up, and why not. */

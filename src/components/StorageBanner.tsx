@@ -2,6 +2,7 @@ import React from 'react';
 import { StyleSheet } from 'react-native';
 import { usePalette } from '../context/PaletteContext';
 import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { refreshApp } from '../store/actions/lifecycleActions';
 import { appStateChanged } from '../store/slices/appSlice';
 import { space } from '../theme';
@@ -17,12 +18,14 @@ const StorageBanner: React.FC = () => {
     const { colors } = usePalette();
     const hasUnsavedChanges = useAppSelector(state => state.app.hasUnsavedChanges);
     const setAsideCount = useAppSelector(state => state.app.setAsideCount);
-    if (!hasUnsavedChanges && setAsideCount === 0) {
-        return null;
-    }
+    const isShown = hasUnsavedChanges || setAsideCount > 0;
     const text = hasUnsavedChanges
         ? "Your latest session isn't saved yet. Dusklatch keeps trying. The phone may be out of space."
         : `${formatCount(setAsideCount, 'damaged record')} couldn't be read and had to be set aside. Everything else is here.`;
+    useAnnouncement(isShown ? text : undefined);
+    if (!isShown) {
+        return null;
+    }
     return (
         <Row role="alert" style={[styles.banner, { backgroundColor: colors.card, borderBottomColor: colors.caution }]}>
             <Column fill>

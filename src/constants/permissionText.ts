@@ -77,5 +77,14 @@ export const READINESS_TEXT: Record<ReadinessProblem, { formatProblem: (routineN
             fix: 'Allow notifications',
         },
         alarmsOff: { formatProblem: name => `The alarm for ${name} can't ring.`, fix: 'Allow alarms' },
+        heldOff: {
+            formatProblem: name => `${name} can't start until the current session ends.`,
+            fix: 'Open the session',
+        },
+        alertsFailed: {
+            formatProblem: () => "Your phone didn't accept a reminder or an alarm.",
+            fix: 'Schedule them again',
+        },
+        timingInexact: { formatProblem: () => 'Reminders can arrive up to an hour late.', fix: 'Allow exact timing' },
         nfcOff: { formatProblem: () => "NFC is off, so your tag can't be scanned.", fix: 'Switch on NFC' },
     };

@@ -27,6 +27,7 @@ export const SHIELD_STATUS_LABELS: Record<ShieldStatus, string> = {
     noSelection: 'Protection off: no apps chosen',
     selectionLost: 'Protection off: the chosen apps were lost',
     failed: "Protection off: the shield didn't start",
+    liftFailed: "The shield didn't lift",
     notProtected: 'No protection chosen',
     windDown: 'Shield starts after wind-down',
     paused: 'Shield off while paused',

@@ -9,7 +9,7 @@ import { useRootNavigation } from './useRootNavigation';
 export interface AppChooser {
     /** Asks for access if needed, then opens the system's picker, or the app's own where the system has none. */
     chooseApps(request: PickRequest): Promise<void>;
-    /** Hands a new selection to the routine or the editor that asked for it. */
+    /** Hands a new selection to the routine or the editor that asked for it, and leaves the app's own picker. */
     deliverSelection(token: string, request: PickRequest): Promise<void>;
 }
 
@@ -27,7 +27,9 @@ export function useAppChooser(): AppChooser {
         }
         await dispatch(updateRoutine(routineId, { selectionToken: token }));
         dispatch(releaseDraftSelections());
-        navigation.popTo('Tabs');
+        if (appCatalog) {
+            navigation.goBack();
+        }
     };
 
     const chooseApps: AppChooser['chooseApps'] = async request => {

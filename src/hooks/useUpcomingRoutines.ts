@@ -1,16 +1,9 @@
 import { useMemo } from 'react';
-import type { Occurrence } from '../domain/routines/occurrences';
-import type { Routine } from '../domain/routines/routine';
+import type { UpcomingRoutine } from '../domain/routines/occurrences';
 import { findNextOccurrence } from '../domain/scheduler/cursors';
 import { MINUTE_MS } from '../domain/time/units';
 import { useAppSelector } from './storeHooks';
 import { useZone } from './useTime';
-
-export interface UpcomingRoutine {
-    routine: Routine;
-    /** Null for a timer, and for a schedule that is switched off. */
-    next: Occurrence | null;
-}
 
 /** Lists the routines in the order in which they were created, each with its next occurrence. */
 export function useUpcomingRoutines(): UpcomingRoutine[] {

@@ -1,5 +1,5 @@
-import React, { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import React, { useEffect, useState } from 'react';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import AppMark from '../components/AppMark';
 import AppText from '../components/AppText';
 import Column from '../components/Column';
@@ -39,6 +39,17 @@ const OnboardingScreen: React.FC = () => {
     const { colors } = usePalette();
     const [paneIndex, setPaneIndex] = useState(0);
     const pane = INTRO_PANES[paneIndex] ?? NOTIFICATION_PANE;
+
+    useEffect(() => {
+        if (Platform.OS !== 'android' || paneIndex === 0) {
+            return undefined;
+        }
+        const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+            setPaneIndex(paneIndex - 1);
+            return true;
+        });
+        return () => subscription.remove();
+    }, [paneIndex]);
 
     const finishOnboarding = (): Promise<void> => dispatch(updateSettings({ onboardingDone: true }));
     const allowNotifications = (): Promise<void> => dispatch(requestPermission('notifications')).then(finishOnboarding);

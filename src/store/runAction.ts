@@ -1,4 +1,5 @@
 import { findNextBoundary } from '../domain/scheduler/forecast';
+import { measureClockJump } from '../domain/time/clockReading';
 import { type Instant, SECOND_MS } from '../domain/time/units';
 import { ignoreError } from '../utils/taskQueue';
 import type { AppThunk, SyncThunk } from './createStore';
@@ -6,6 +7,7 @@ import { runExclusive } from './runExclusive';
 import type { Outlook } from './runtime';
 import { selectLiveSession, selectNoisePlayback } from './selectors';
 import { appStateChanged } from './slices/appSlice';
+import { deviceStateRead } from './slices/deviceSlice';
 import { catchUp } from './sync/catchUp';
 import { syncAlarms, syncNotifications } from './sync/syncAlerts';
 import { syncGuard } from './sync/syncGuard';
@@ -22,7 +24,7 @@ export function runAction<Result>(work: AppThunk<Result>): AppThunk<Result> {
             return await dispatch(work);
         } finally {
             const outlook = await dispatch(syncDevice());
-            dispatch(enqueueEffects(syncAlarms(outlook), syncNotifications(outlook)));
+            dispatch(enqueueEffects(syncAlerts(outlook)));
         }
     });
 }
@@ -49,6 +51,19 @@ function syncDevice(): AppThunk<Outlook> {
     };
 }
 
+function syncAlerts(outlook: Outlook): AppThunk {
+    return async (dispatch, _getState, { device: { clock } }) => {
+        const results = await Promise.allSettled([dispatch(syncAlarms(outlook)), dispatch(syncNotifications(outlook))]);
+        const haveAlertsFailed = results.some(({ status }) => status === 'rejected');
+        dispatch(deviceStateRead({ haveAlertsFailed }));
+        if (haveAlertsFailed) {
+            dispatch(
+                setBoundaryTimer(Math.min(dispatch(getNextBoundary()), clock.getReading().wallMs + RETRY_DELAY_MS)),
+            );
+        }
+    };
+}
+
 function getNextBoundary(): SyncThunk<Instant> {
     return (_dispatch, getState, { device: { clock } }) => {
         const state = getState();
@@ -71,12 +86,18 @@ function setBoundaryTimer(boundary: Instant): SyncThunk {
     };
 }
 
-/** Leaves notifications and alarms alone: they were planned for this, and rescheduling would cancel one that is due. */
 function crossBoundary(): AppThunk {
     return runExclusive(async (dispatch, getState, { device }) => {
-        const before = selectLiveSession(getState());
-        await dispatch(syncDevice());
-        const after = selectLiveSession(getState());
+        const { live: before, anchor, checkedOffsetMin } = getState().records.scheduler;
+        const outlook = await dispatch(syncDevice());
+        const { live: after, checkedOffsetMin: offsetMin } = getState().records.scheduler;
+
+        // The alerts were planned for this boundary, and rescheduling could cancel one that is due but not yet delivered.
+        const hasClockJumped = anchor !== null && measureClockJump(anchor, device.clock.getReading()) !== 0;
+        if (hasClockJumped || offsetMin !== checkedOffsetMin || getState().device.haveAlertsFailed) {
+            dispatch(enqueueEffects(syncAlerts(outlook)));
+        }
+
         const hasBegun = after?.state === 'active' && (before?.id !== after.id || before.state === 'windDown');
         // Neither system lets an app start sound from the background.
         if (hasBegun && device.system.isInForeground()) {

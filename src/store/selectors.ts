@@ -63,12 +63,9 @@ export const selectFormatter = createSelector(
 
 export const selectDeviceReadiness = createSelector(
     [(state: RootState) => state.device],
-    ({ screenTime, notifications, alarms, nfc, hasGuardFailed, countsByToken }): DeviceReadiness => ({
-        screenTime,
-        notifications,
-        alarms,
-        hasGuardFailed,
-        isNfcOff: nfc === 'off',
-        lostTokens: Object.keys(countsByToken).filter(token => countsByToken[token] === null),
+    (device): DeviceReadiness => ({
+        ...device,
+        isNfcOff: device.nfc === 'off',
+        lostTokens: Object.keys(device.countsByToken).filter(token => device.countsByToken[token] === null),
     }),
 );

@@ -125,3 +125,20 @@ test('noise fades out after the chosen time', async ({ app, phone }) => {
     await phone.passTime({ minutes: 30 });
     await expect(app.getButton('Play noise')).toBeVisible();
 });
+
+test('Home says when a paused timer holds off the night', async ({ app }) => {
+    await app.createRoutine();
+    await app.createRoutine({ name: 'Reading', timerMin: 50 });
+    await app.startRoutine('Reading');
+    await app.pressButton('Pause');
+    await app.pressButton('Back');
+    await expect(app.getText("Night can't start until the current session ends.")).toBeVisible();
+});
+
+test('a session with no apps is protected once they are chosen', async ({ app, phone }) => {
+    await app.createRoutine({ apps: [] });
+    await app.startRoutine();
+    await app.pressButton('Choose apps');
+    await phone.pickApps(['Chirp']);
+    await expect(app.getText('Shield on')).toBeVisible();
+});

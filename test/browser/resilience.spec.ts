@@ -34,7 +34,7 @@ test('unreadable data can still turn protection off, and opens on Retry', async 
 });
 
 test("a crash in one screen leaves a way back and the live session's Stop", async ({ app, page, phone }) => {
-    await phone.restartApp();
+    await page.reload();
     // Settings is the first screen to construct the format of long weekday names.
     await page.evaluate(() => {
         Intl.DateTimeFormat = new Proxy(Intl.DateTimeFormat, {

@@ -13,7 +13,7 @@ import {
     stopSession,
     unlockSession,
 } from '../../src/store/actions/sessionActions';
-import { unlinkTag } from '../../src/store/actions/tagActions';
+import { saveTag, unlinkTag } from '../../src/store/actions/tagActions';
 import { buildRoutine, ZONE_IDS } from '../support/routines';
 import { TestApp, waitUntilIdle } from '../support/TestApp';
 
@@ -24,6 +24,7 @@ export interface World {
     clockErrorMs: number;
     /** Sessions and routines that the user deleted. */
     deletedIds: Set<string>;
+
     unexpectedErrors: unknown[];
 }
 
@@ -91,6 +92,8 @@ const STEP_RUNNERS = {
     emergencyExit: createSessionStep(id => requestEmergencyExit(id, EMERGENCY_EXIT_SENTENCE)),
     saveRoutine: (world: World, { routine }) => {
         const selectionToken = world.app.phone.guard.addSelection({ apps: ['Chirp'] });
+
+        dispatchIfOpen(world, saveTag(TEST_TAG_IDS.a, 'Kitchen'));
         dispatchIfOpen(world, saveRoutine(buildRoutine({ ...routine, selectionToken })));
     },
     toggleRoutine: (world: World, { routine, isOn }) =>

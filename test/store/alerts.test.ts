@@ -1,6 +1,6 @@
 import { toLocalDateTime } from '../../src/domain/time/zone';
-import { stopSession } from '../../src/store/actions/sessionActions';
-import { buildScheduleFields, buildTimerFields } from '../support/routines';
+import { pauseSession, startSession, stopSession } from '../../src/store/actions/sessionActions';
+import { buildScheduleFields, buildTimerFields, TAG_A_RULES } from '../support/routines';
 import { launchTestApp, TestApp } from '../support/TestApp';
 
 let app: TestApp;
@@ -105,4 +105,40 @@ test('a failing live activity does not affect the session', async () => {
     app.phone.liveActivity.setState({ failCalls: true });
     await app.startRoutine({ liveActivity: true });
     expect(app.shieldStatus).toBe('on');
+});
+
+function getFirstAlarmTime() {
+    const [{ fireAt }] = app.phone.alarms.state.pending;
+    return toLocalDateTime(fireAt, app.phone.clock.getZone()(fireAt)).slice(5);
+}
+
+test('an alarm rings when another routine takes over from its session', async () => {
+    await app.addRoutine({ endAlert: 'alarm' });
+    await app.addRoutine({ ...buildScheduleFields('morning', '06:30', '09:00'), ...TAG_A_RULES });
+    expect(getFirstAlarmTime()).toBe('01-12T06:30');
+});
+
+test('a paused timer that holds off the whole night leaves its alarm', async () => {
+    await app.addRoutine({ endAlert: 'alarm' });
+    await app.dispatch(pauseSession(await app.startRoutine(buildTimerFields(50))));
+    expect(getFirstAlarmTime()).toBe('01-12T07:00');
+});
+
+test('a very early start that runs on into its own night rings only in the morning', async () => {
+    await app.startRoutine({ startTime: '23:30', endAlert: 'alarm' });
+    expect(getFirstAlarmTime()).toBe('01-12T07:00');
+});
+
+test('a failed alarm call is reported, then retried', async () => {
+    await app.addRoutine({ ...buildTimerFields(20), endAlert: 'alarm' });
+    jest.spyOn(app.phone.alarms, 'setAlarms').mockRejectedValueOnce(new Error('Simulated failure'));
+    await app.dispatch(startSession('timer'));
+    expect(app.state.device.haveAlertsFailed).toBe(true);
+    await app.passMinutes(1);
+    expect(getFirstAlarmTime()).toBe('01-11T20:20');
+});
+
+test('a notice comes before the first session that would end without its notification', async () => {
+    await app.addRoutine({ endAlert: 'notification' });
+    expect(listPendingTimes('planExpiry')).toEqual(['01-24T06:00']);
 });

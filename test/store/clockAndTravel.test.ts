@@ -133,3 +133,33 @@ test('a night keeps its extra daylight saving hour after travel with the app clo
     await app.relaunch();
     expect(getMinutesLeft()).toBe(30);
 });
+
+test('days that the clock skipped record no session', async () => {
+    await app.addRoutine();
+    moveClockByHours(7 * 24);
+    await app.relaunch();
+    expect(await app.listStoredSessions()).toEqual([]);
+});
+
+test('moving the clock past the night during a wind-down with the app closed does not cancel it', async () => {
+    await app.addRoutine();
+    app.phone.killApp();
+    await app.passTimeUntil('2027-01-11T22:45');
+    for (const hours of [10, -10]) {
+        moveClockByHours(hours);
+        await app.relaunch();
+    }
+    await app.passTimeUntil('2027-01-11T23:15');
+    expect(app.isShielded).toBe(true);
+});
+
+test('a night stays stopped after the clock went back ten days and forward again', async () => {
+    const id = await app.startRoutine();
+    await app.passTimeUntil('2027-01-11T23:30');
+    for (const hours of [-240, 240]) {
+        moveClockByHours(hours);
+        await app.enterForeground();
+    }
+    await app.dispatch(stopSession(id));
+    expect(app.live).toBeNull();
+});

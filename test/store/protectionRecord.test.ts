@@ -1,7 +1,7 @@
 import { TEST_TAG_TEXTS } from '../../dev/testTags';
 import { buildProtectionTimeline, sumProtection } from '../../src/domain/guard/protectionRecord';
 import { MINUTE_MS } from '../../src/domain/time/units';
-import { stopSession, unlockSession } from '../../src/store/actions/sessionActions';
+import { startSession, stopSession, unlockSession } from '../../src/store/actions/sessionActions';
 import { buildTimerFields, TAG_A_RULES } from '../support/routines';
 import { launchTestApp } from '../support/TestApp';
 
@@ -66,5 +66,16 @@ test('the protected share leaves unconfirmed time out', async () => {
         shieldedMs: 30 * MINUTE_MS,
         knownMs: 40 * MINUTE_MS,
         unconfirmedMs: 20 * MINUTE_MS,
+    });
+});
+
+test('a stop followed by a restart counts the planned time once', async () => {
+    const app = await startTimer();
+    await app.dispatch(stopSession(app.live.id));
+    await app.dispatch(startSession('timer'));
+    await app.passMinutes(60);
+    expect(sumProtection(await app.listStoredSessions())).toMatchObject({
+        shieldedMs: 80 * MINUTE_MS,
+        knownMs: 80 * MINUTE_MS,
     });
 });

@@ -1,6 +1,6 @@
 import { updateRoutine } from '../../src/store/actions/routineActions';
 import { acceptSelection, releaseDraftSelections } from '../../src/store/actions/selectionActions';
-import { stopSession } from '../../src/store/actions/sessionActions';
+import { pauseSession, stopSession } from '../../src/store/actions/sessionActions';
 import { launchTestApp, TestApp } from '../support/TestApp';
 
 let app: TestApp;
@@ -84,4 +84,11 @@ test("a new pick leaves the live session's selection until it ends", async () =>
     await app.dispatch(stopSession(id));
     await app.relaunch();
     expect(app.phone.guard.selections.tokens).toEqual([selectionToken]);
+});
+
+test('a pause does not claim that a shield which failed to lift is off', async () => {
+    const id = await app.startRoutine();
+    app.phone.guard.setState({ failingMethods: ['setPlan', 'removeShield'] });
+    await app.dispatch(pauseSession(id));
+    expect(app.shieldStatus).toBe('liftFailed');
 });

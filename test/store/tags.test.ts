@@ -18,7 +18,7 @@ let sessionId: string;
 
 async function startTaggedNight(options = {}) {
     app = await launchTestApp(options);
-    await app.dispatch(saveTag(TEST_TAG_IDS.a, 'Kitchen'));
+
     await app.addRoutine(buildTimerFields(30));
     sessionId = await app.startRoutine(TAG_A_RULES);
 }
@@ -129,7 +129,7 @@ test('a label of 31 characters is refused', async () => {
 });
 
 test('unlinking a tag promotes its spare', async () => {
-    await app.dispatch(updateRoutine('timer', { tagId: 'main', spareTagIds: ['spare'], tagRequiredFor: ['stop'] }));
+    await app.addRoutine({ id: 'timer', tagId: 'main', spareTagIds: ['spare'], tagRequiredFor: ['stop'] });
     await app.dispatch(unlinkTag('main'));
     expect(app.state.records.routines[0]).toMatchObject({ tagId: 'spare', spareTagIds: [], tagRequiredFor: ['stop'] });
 });

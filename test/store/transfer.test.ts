@@ -162,6 +162,7 @@ describe('backup and restore', () => {
 
     test('a routine does not keep a tag that is neither in the backup nor on the phone', async () => {
         await app.addRoutine(TAG_A_RULES);
+        await app.dispatch(commit({ tags: [] }));
         await loadFile(await backUpAndSwitchPhone());
         expect(app.state.records.routines).toMatchObject([{ tagId: null, tagRequiredFor: [] }]);
     });

@@ -1,9 +1,11 @@
 import type { Routine } from '../../src/domain/routines/routine';
+import { listTagIds } from '../../src/domain/tags/tagRules';
 import { MINUTE_MS } from '../../src/domain/time/units';
 import { type LocalDateTime, toLocalDateTime } from '../../src/domain/time/zone';
 import { launchApp, subscribeToDevice } from '../../src/store/actions/lifecycleActions';
 import { saveRoutine } from '../../src/store/actions/routineActions';
 import { startSession } from '../../src/store/actions/sessionActions';
+import { saveTag } from '../../src/store/actions/tagActions';
 import { type AppStore, type AppThunk, createAppStore } from '../../src/store/createStore';
 import { Repository } from '../../src/store/persistence/Repository';
 import { selectLiveSession, selectShieldStatus } from '../../src/store/selectors';
@@ -55,6 +57,9 @@ export class TestApp {
     async addRoutine(fields: Partial<Routine> = {}) {
         const selectionToken = this.phone.guard.addSelection({ apps: ['Chirp'] });
         const routine = buildRoutine({ selectionToken, ...fields });
+        for (const tagId of listTagIds(routine)) {
+            await this.dispatch(saveTag(tagId, 'Kitchen'));
+        }
         await this.dispatch(saveRoutine(routine));
         return routine;
     }

@@ -47,11 +47,18 @@ const CAUSE_BEFORE_INTERRUPTION: Partial<Record<GuardEventType, StretchCause>> =
     accessLost: 'noEvidence',
 };
 
+function getInitialCause({ authStateAtStart, hadSelection }: FinishedSession): StretchCause {
+    if (authStateAtStart !== 'authorized') {
+        return 'noAccess';
+    }
+    return hadSelection ? 'noEvidence' : 'noSelection';
+}
+
 /** Covers all time. A stretch is confirmed only between two events that both saw the shield up. */
 function interpretGuardLog(session: FinishedSession): Stretch[] {
     const stretches: Stretch[] = [];
     let start = -Infinity;
-    let cause: StretchCause = session.authStateAtStart === 'authorized' ? 'noEvidence' : 'noAccess';
+    let cause = getInitialCause(session);
     for (const { type, at } of session.guardLog) {
         const end = Math.max(start, at);
         stretches.push({
@@ -73,7 +80,6 @@ function listLayers(session: FinishedSession): Stretch[] {
         ...listClosedPauses(session).map((pause): Stretch => ({ ...pause, cause: 'paused' })),
         ...session.unlocks.map((unlock): Stretch => ({ ...unlock, cause: 'unlocked' })),
         ...(session.rules?.protectionOn ? [] : [{ ...always, cause: 'notProtected' } as const]),
-        ...(session.hadSelection ? [] : [{ ...always, cause: 'noSelection' } as const]),
         ...interpretGuardLog(session),
     ];
 }
@@ -107,9 +113,18 @@ export function buildProtectionTimeline(session: FinishedSession): Stretch[] {
 
 /** Sums the completed sessions that asked for protection. The protected share is `shieldedMs / knownMs`. */
 export function sumProtection(sessions: readonly FinishedSession[]): ProtectionTotals {
-    const stretches = sessions
+    const counted = sessions
         .filter(session => session.state === 'completed' && session.rules?.protectionOn)
-        .flatMap(buildProtectionTimeline);
+        .sort((first, second) => first.actualStart - second.actualStart);
+    // Time given up by an early stop is planned time of the next session from that one's start.
+    const stretches = counted.flatMap((session, index) => {
+        const nextStart = counted[index + 1]?.actualStart ?? Infinity;
+        return buildProtectionTimeline(session).map(stretch =>
+            stretch.cause === 'endedEarly'
+                ? { ...stretch, end: Math.max(stretch.start, Math.min(stretch.end, nextStart)) }
+                : stretch,
+        );
+    });
     const sumKind = (kind: StretchKind): number =>
         sumIntervalMs(stretches.filter(({ cause }) => STRETCH_KINDS[cause] === kind));
     const unconfirmedMs = sumKind('unconfirmed');

@@ -1,8 +1,22 @@
+import type { Occurrence, UpcomingRoutine } from '../routines/occurrences';
 import type { Routine } from '../routines/routine';
+import { OccurrenceQueue } from '../scheduler/OccurrenceQueue';
+import type { LiveSession } from '../sessions/session';
+import { getOwnEnd } from '../sessions/timing';
 import type { AuthorizationState } from './authorization';
+import { getShieldToken } from './shieldStatus';
 
 export type ReadinessProblem =
-    'noAccess' | 'noSelection' | 'selectionLost' | 'guardFailed' | 'notificationsOff' | 'alarmsOff' | 'nfcOff';
+    | 'noAccess'
+    | 'noSelection'
+    | 'selectionLost'
+    | 'guardFailed'
+    | 'notificationsOff'
+    | 'alarmsOff'
+    | 'nfcOff'
+    | 'heldOff'
+    | 'alertsFailed'
+    | 'timingInexact';
 
 export interface ReadinessIssue {
     problem: ReadinessProblem;
@@ -17,6 +31,8 @@ export interface DeviceReadiness {
     alarms: AuthorizationState | null;
     isNfcOff: boolean;
     hasGuardFailed: boolean;
+    haveAlertsFailed: boolean;
+    isReminderTimingExact: boolean;
     lostTokens: readonly string[];
 }
 
@@ -35,19 +51,51 @@ const CHECKS: [ReadinessProblem, (routine: Routine, device: DeviceReadiness) => 
         'selectionLost',
         (routine, device) => routine.protectionOn && device.lostTokens.includes(routine.selectionToken ?? ''),
     ],
-    ['guardFailed', (routine, device) => routine.protectionOn && device.hasGuardFailed],
+    ['guardFailed', (_routine, device) => device.hasGuardFailed],
     ['notificationsOff', (routine, device) => needsNotifications(routine) && isMissing(device.notifications)],
     [
         'alarmsOff',
         (routine, { alarms }) => routine.endAlert === 'alarm' && alarms !== 'unavailable' && isMissing(alarms),
     ],
+    ['alertsFailed', (routine, device) => needsNotifications(routine) && device.haveAlertsFailed],
+    ['timingInexact', (routine, device) => needsNotifications(routine) && !device.isReminderTimingExact],
     ['nfcOff', (routine, device) => routine.tagId !== null && device.isNfcOff],
 ];
 
-/** Lists what would stop a session from protecting or reminding. `routines` is ordered by next start. */
-export function listReadinessIssues(routines: readonly Routine[], device: DeviceReadiness): ReadinessIssue[] {
-    return CHECKS.flatMap(([problem, isAffected]) => {
-        const routine = routines.find(candidate => candidate.enabled && isAffected(candidate, device));
-        return routine ? [{ problem, routine }] : [];
-    });
+/** Whether `live` makes `next` wait with the shield down, or keeps it from running at all. */
+function isHeldOff(next: Occurrence, live: LiveSession): boolean {
+    const liveEnd = new OccurrenceQueue([next]).applyPreemption(live.rules, live.actualStart, getOwnEnd(live)).at;
+    const isShielding = getShieldToken(live.rules) !== null && live.state !== 'paused';
+    return (
+        live.routineId !== next.routine.id &&
+        (liveEnd >= next.end || (liveEnd > next.start && next.routine.protectionOn && !isShielding))
+    );
+}
+
+/** Lists what would stop a session from protecting or reminding. */
+export function listReadinessIssues(
+    upcoming: readonly UpcomingRoutine[],
+    live: LiveSession | null,
+    device: DeviceReadiness,
+): ReadinessIssue[] {
+    const getNextStart = ({ next }: UpcomingRoutine): number => next?.start ?? Number.MAX_SAFE_INTEGER;
+    const soonestFirst = [...upcoming].sort((first, second) => getNextStart(first) - getNextStart(second));
+    const findIssue = (
+        problem: ReadinessProblem,
+        isAffected: (candidate: UpcomingRoutine) => boolean,
+    ): ReadinessIssue[] =>
+        soonestFirst
+            .filter(isAffected)
+            .slice(0, 1)
+            .map(({ routine }) => ({ problem, routine }));
+    return [
+        ...findIssue('heldOff', ({ next }) => next !== null && live !== null && isHeldOff(next, live)),
+        // A failed guard call can also leave up the shield of a routine that is switched off.
+        ...CHECKS.flatMap(([problem, isAffected]) =>
+            findIssue(
+                problem,
+                ({ routine }) => (routine.enabled || problem === 'guardFailed') && isAffected(routine, device),
+            ),
+        ),
+    ];
 }

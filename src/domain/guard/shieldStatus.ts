@@ -7,10 +7,10 @@ import type { AuthorizationState } from './authorization';
 /** The start of a shield that is already up. No clock that is set back can precede it. */
 export const ALREADY_STARTED: Instant = 0;
 
-/** The guard's answer to the latest `applyShield`. */
+/** The guard's answer to the latest `applyShield`, or to a `removeShield` that failed. */
 export interface ShieldConfirmation {
     guardKey: string;
-    result: 'on' | 'failed' | 'selectionLost';
+    result: 'on' | 'failed' | 'selectionLost' | 'liftFailed';
 }
 
 export type ShieldStatus =
@@ -58,7 +58,7 @@ export function getShieldStatus(
     if (session.rules.selectionToken === null) {
         return 'noSelection';
     }
-    if (getShieldStart(session, now) !== ALREADY_STARTED) {
+    if (getShieldStart(session, now) !== ALREADY_STARTED && confirmation?.result !== 'liftFailed') {
         return session.state === 'active' ? 'unlocked' : session.state;
     }
     return confirmation?.guardKey === getGuardKey(session) ? confirmation.result : 'checking';

@@ -1,5 +1,4 @@
-import { clusterIntervals } from '../time/clusters';
-import { type Interval, mergeIntervals, sumIntervalMs } from '../time/interval';
+import { clusterIntervals, type Interval, mergeIntervals, sumIntervalMs } from '../time/interval';
 
 export interface TimedRecord extends Interval {
     /** The length without pauses. Above 0. */

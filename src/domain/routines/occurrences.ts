@@ -5,7 +5,14 @@ import { requiresTag } from '../tags/tagRules';
 import { formatLocalDate, type LocalDate } from '../time/calendar';
 import type { Interval } from '../time/interval';
 import { DAY_MS, type Instant, MINUTE_MS, MINUTES_PER_DAY } from '../time/units';
-import { resolveLocalDateTime, type TimeOfDay, type TimeZone, toLocalDate, toMinuteOfDay } from '../time/zone';
+import {
+    type LocalDateTime,
+    resolveLocalDateTime,
+    type TimeOfDay,
+    type TimeZone,
+    toLocalDate,
+    toMinuteOfDay,
+} from '../time/zone';
 import type { Routine } from './routine';
 
 export interface Schedule extends Routine {
@@ -17,11 +24,19 @@ export interface Schedule extends Routine {
 export interface Occurrence extends Interval {
     key: string;
     routine: Schedule;
-    /** The local date of the usual start time. */
+    /** Ignores an override. */
+    usualStart: LocalDateTime;
+    /** The date of `usualStart`. */
     date: LocalDate;
     windDownStart: Instant;
     /** The zone in which the instants were resolved. */
     zone: TimeZone;
+}
+
+export interface UpcomingRoutine {
+    routine: Routine;
+    /** Null for a timer, and for a schedule that is switched off. */
+    next: Occurrence | null;
 }
 
 export function isSchedule(routine: Routine): routine is Schedule {
@@ -53,7 +68,8 @@ export function createOccurrence(routine: Schedule, date: LocalDate, zone: TimeZ
     const start = resolveLocalDateTime(usualStart, zone, shiftMin);
     const end = resolveLocalDateTime(usualStart, zone, shiftMin + lengthMin);
     return {
-        key: `${routine.id}@${date}`,
+        key: `${routine.id}@${usualStart}`,
+        usualStart,
         routine,
         date,
         windDownStart: start - routine.windDownMin * MINUTE_MS,

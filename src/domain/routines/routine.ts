@@ -92,7 +92,6 @@ export const routineSchema = v.pipe(
 );
 
 export type SessionRules = v.InferOutput<typeof sessionRulesSchema>;
-export type Rota = v.InferOutput<typeof rotaSchema>;
 export type Routine = v.InferOutput<typeof routineSchema>;
 
 /** The inverse of `routineSchema`. */

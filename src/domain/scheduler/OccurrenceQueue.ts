@@ -1,4 +1,4 @@
-import type { Occurrence } from '../routines/occurrences';
+import { compareOccurrences, type Occurrence } from '../routines/occurrences';
 import type { SessionRules } from '../routines/routine';
 import type { SessionEnd } from '../sessions/timing';
 import { requiresTag } from '../tags/tagRules';
@@ -36,6 +36,11 @@ export class OccurrenceQueue {
     takeByKey(key: string): Occurrence | null {
         const index = this.waiting.findIndex(occurrence => occurrence.key === key);
         return index < 0 ? null : (this.waiting.splice(index, 1)[0] ?? null);
+    }
+
+    restoreOccurrence(occurrence: Occurrence): void {
+        this.waiting.push(occurrence);
+        this.waiting.sort(compareOccurrences);
     }
 
     /** Cuts `ownEnd` short when a schedule that needs a tag to stop comes due during a session that needs none. */

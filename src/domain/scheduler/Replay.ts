@@ -18,13 +18,15 @@ import type { SchedulerContext, SchedulerState } from './schedulerState';
 export class Replay {
     live: LiveSession | null;
     anchor: ClockReading | null;
-    readonly lastTakenByRoutine = new Map<string, Occurrence>();
+    readonly taken: Occurrence[] = [];
     /** In the order in which the sessions finished. */
     readonly finishedByGuardKey = new Map<string, FinishedSession>();
     readonly lateEvents: GuardEvent[] = [];
 
     private checkedAt: Instant;
     private checkedOffsetMin: number;
+    /** Whether a reading was taken while `live` was live. Otherwise it is known only from the schedule. */
+    private isLiveObserved: boolean;
     /** The key of the window that the guard was following at the reading being replayed. */
     private followedKey: string | null = null;
     private readonly context: SchedulerContext;
@@ -38,6 +40,7 @@ export class Replay {
         this.anchor = state.anchor;
         this.checkedAt = state.checkedAt;
         this.checkedOffsetMin = state.checkedOffsetMin;
+        this.isLiveObserved = state.live !== null;
         this.context = context;
         this.queue = new OccurrenceQueue(listDueOccurrences(state, routines, events, clock.wallMs, zone));
         this.hasZoneChanged =
@@ -67,28 +70,39 @@ export class Replay {
         const { clock, zone } = this.context;
         this.followedKey = null;
         this.observeClock(clock, zone(clock.wallMs));
-        // After the clock was set back, an occurrence that holds now may still be waiting.
-        this.checkedAt = clock.wallMs;
-        this.runUntil(clock.wallMs);
     }
 
     private observeClock(reading: ClockReading, offsetMin: number): void {
         const now = reading.wallMs;
         const jumpMs = this.anchor ? measureClockJump(this.anchor, reading) : 0;
         if (jumpMs !== 0) {
-            this.advanceLiveSession(now - jumpMs);
-            this.live &&= applyClockJump(this.live, jumpMs, now);
-            this.checkedAt = this.live ? now : this.checkedAt + jumpMs;
+            this.applyJump(jumpMs, now);
         }
+        // The clock can also have gone back across a reboot, where no jump is measured.
+        this.checkedAt = Math.min(this.checkedAt, now);
         this.runUntil(now);
         if (this.hasZoneChanged) {
             this.beginFollowedOccurrence(now);
         }
-        if (this.live && (this.anchor === null || jumpMs !== 0 || hasRebooted(this.anchor, reading))) {
+        const isFirstReadingOfLive = this.live !== null && !this.isLiveObserved;
+        if (this.anchor === null || isFirstReadingOfLive || jumpMs !== 0 || hasRebooted(this.anchor, reading)) {
             this.anchor = reading;
         }
-        this.checkedAt = Math.max(this.checkedAt, now);
+        this.isLiveObserved = this.live !== null;
+        this.checkedAt = now;
         this.checkedOffsetMin = offsetMin;
+    }
+
+    /** The time that the clock skipped never passed, so no occurrence runs in it. */
+    private applyJump(jumpMs: number, now: Instant): void {
+        // A guard that entered a window after the jump has followed the new clock, and so does the replay.
+        if (this.isLiveObserved || this.followedKey !== null) {
+            this.advanceLiveSession(now - jumpMs);
+        } else {
+            this.runUntil(now - jumpMs);
+        }
+        this.live &&= applyClockJump(this.live, jumpMs, now);
+        this.checkedAt = this.live ? now : this.checkedAt + jumpMs;
     }
 
     private runUntil(now: Instant): void {
@@ -104,21 +118,28 @@ export class Replay {
 
     private beginFollowedOccurrence(now: Instant): void {
         const { live, followedKey } = this;
-        const canTakeOver = followedKey !== null && !(live && this.anchor && requiresTag(live.rules, 'stop'));
-        const occurrence = canTakeOver ? this.queue.takeByKey(followedKey) : null;
-        if (occurrence) {
-            if (live) {
-                this.finishLiveSession(live, { at: now, reason: 'preempted' });
-            }
-            this.beginOccurrence(occurrence, now);
+        const lastTaken = this.taken[this.taken.length - 1];
+        const isLiveAssumed = live !== null && lastTaken !== undefined && live.guardLog.length === 0;
+        const canTakeOver = live === null || isLiveAssumed || !requiresTag(live.rules, 'stop');
+        const occurrence = followedKey !== null && canTakeOver ? this.queue.takeByKey(followedKey) : null;
+        if (occurrence === null) {
+            return;
         }
+        if (isLiveAssumed) {
+            // This replay began it from the schedule alone, and the guard shows that it has yet to run.
+            this.taken.pop();
+            this.queue.restoreOccurrence(lastTaken);
+        } else if (live) {
+            this.finishLiveSession(live, { at: now, reason: 'preempted' });
+        }
+        this.beginOccurrence(occurrence, now);
     }
 
     private beginOccurrence(occurrence: Occurrence, now: Instant): void {
         const { routine, start, zone } = occurrence;
         const { createId, authorization } = this.context;
         const at = Math.max(start, this.checkedAt);
-        this.lastTakenByRoutine.set(routine.id, occurrence);
+        this.taken.push(occurrence);
         this.live = createLiveSession({
             id: createId(),
             origin: 'schedule',
@@ -148,21 +169,21 @@ export class Replay {
         const finished = finishSession(advancePhase(live, end.at), end, this.estimateEndOffset(live, end.at));
         this.finishedByGuardKey.set(getGuardKey(live), finished);
         this.live = null;
-        this.anchor = null;
+        this.isLiveObserved = false;
         this.checkedAt = end.at;
     }
 
     private getEarliestPreemption(live: LiveSession, now: Instant): Instant {
-        if (!this.hasZoneChanged || this.anchor === null) {
-            return this.checkedAt;
+        if (this.hasZoneChanged && this.followedKey === getGuardKey(live)) {
+            return Infinity;
         }
-        return this.followedKey === getGuardKey(live) ? Infinity : Math.max(this.checkedAt, now);
+        return this.hasZoneChanged && this.isLiveObserved ? now : this.checkedAt;
     }
 
     /** When the phone changed zone at an unknown time, assumes that it did so after the session. */
     private estimateEndOffset(live: LiveSession, end: Instant): number {
         const { zone } = this.context;
-        const [knownAt, knownOffsetMin] = this.anchor
+        const [knownAt, knownOffsetMin] = this.isLiveObserved
             ? [this.checkedAt, this.checkedOffsetMin]
             : [live.actualStart, live.startOffsetMin];
         return zone(knownAt) === knownOffsetMin ? zone(end) : knownOffsetMin;

@@ -29,24 +29,27 @@ export function advanceScheduler(
     const { routines, clock, zone } = context;
     const now = clock.wallMs;
     const newEvents = dropAppliedEvents(events, state.appliedEventIds);
-    const cursors = reconcileCursors(state.cursors, routines, now, zone);
+    const cursors = reconcileCursors(state, routines, now, zone);
     const replay = new Replay({ ...state, cursors }, newEvents, context);
     newEvents.forEach(event => replay.applyEvent(event));
     replay.advanceToPresent();
 
     const finished = [...replay.finishedByGuardKey.values()];
+    const lastTakenByRoutine = new Map(replay.taken.map(occurrence => [occurrence.routine.id, occurrence]));
     const latest = finished[finished.length - 1];
     const next: SchedulerState = {
         live: replay.live && recordMissingAccess(replay.live, context),
-        anchor: replay.live && (replay.anchor ?? clock),
+        anchor: routines.length > 0 || replay.live ? replay.anchor : null,
         checkedAt: now,
         checkedOffsetMin: zone(now),
-        cursors: [...replay.lastTakenByRoutine.values()].reduce(markTaken, cursors),
+        cursors: [...lastTakenByRoutine.values()].reduce(markTaken, cursors),
         appliedEventIds: newEvents.length > 0 ? events.map(event => event.id) : state.appliedEventIds,
         lastFinished: latest ? getSessionRef(latest) : state.lastFinished,
         reviewPending: latest ? latest.state === 'completed' : state.reviewPending,
     };
-    return { state: latest || needsSaving(state, next) ? next : state, finished, lateEvents: replay.lateEvents };
+    // Renewing an idle anchor keeps small clock corrections from adding up to a jump.
+    const renewed = next.live === null && next.anchor ? { ...next, anchor: clock } : next;
+    return { state: latest || needsSaving(state, next) ? renewed : state, finished, lateEvents: replay.lateEvents };
 }
 
 function needsSaving(previous: SchedulerState, next: SchedulerState): boolean {

@@ -34,7 +34,7 @@ export interface AlertPlan {
     /** Also for a session with an alarm, in case the alarm cannot ring. */
     endNotices: PlannedEndAlert[];
     alarms: PlannedEndAlert[];
-    /** When to ask the user to open the app, before the guard's windows or the alarms run out. */
+    /** When to ask the user to open the app, before the guard's windows, the alarms or the end notices run out. */
     expiryNoticeAt: Instant | null;
 }
 
@@ -62,28 +62,41 @@ export function listReminders(
         .slice(0, MAX_REMINDERS);
 }
 
-/** Lists the alerts of the sessions that will run to their end, soonest first. */
-function listEndAlerts({ live, runs }: Forecast, now: Instant): PlannedEndAlert[] {
-    const alerts: PlannedEndAlert[] = [];
-    if (live?.end.reason === 'elapsed') {
-        const { session, end } = live;
-        alerts.push({
-            key: getGuardKey(session),
-            title: session.name,
-            kind: session.rules.endAlert,
-            fireAt: end.at,
-            isLive: true,
-        });
+function createEndAlert({ key, routine }: Occurrence, fireAt: Instant): PlannedEndAlert {
+    return { key, title: routine.name, kind: routine.endAlert, fireAt, isLive: false };
+}
+
+function listLiveEndAlerts({ live, runs: [nextRun] }: Forecast): PlannedEndAlert[] {
+    if (live === null || live.end.reason === 'pauseTimeout' || live.end.reason === 'emergencyExit') {
+        return [];
     }
-    for (const {
-        occurrence: { key, routine },
-        end,
-    } of runs) {
-        if (end.reason === 'elapsed') {
-            alerts.push({ key, title: routine.name, kind: routine.endAlert, fireAt: end.at, isLive: false });
-        }
-    }
-    return alerts.filter(({ kind, fireAt }) => kind !== 'none' && fireAt > now);
+    const { session, end } = live;
+    const continuesOnSchedule =
+        nextRun?.occurrence.routine.id === session.routineId && nextRun.occurrence.start < end.at;
+    return continuesOnSchedule
+        ? []
+        : [
+              {
+                  key: getGuardKey(session),
+                  title: session.name,
+                  kind: session.rules.endAlert,
+                  fireAt: end.at,
+                  isLive: true,
+              },
+          ];
+}
+
+/** Soonest first. An alarm rings even when its session never gets to run, as the user relies on it to wake. */
+function listEndAlerts(forecast: Forecast, now: Instant): PlannedEndAlert[] {
+    return [
+        ...listLiveEndAlerts(forecast),
+        ...forecast.runs.map(({ occurrence, end }) => createEndAlert(occurrence, end.at)),
+        ...forecast.displaced
+            .map(occurrence => createEndAlert(occurrence, occurrence.end))
+            .filter(({ kind }) => kind === 'alarm'),
+    ]
+        .filter(({ kind, fireAt }) => kind !== 'none' && fireAt > now)
+        .sort((first, second) => first.fireAt - second.fireAt);
 }
 
 /** `planExpiresAt` is when the guard runs out of windows. */
@@ -91,9 +104,12 @@ export function planAlerts(forecast: Forecast, planExpiresAt: Instant | null, no
     const endAlerts = listEndAlerts(forecast, now);
     const alarms = endAlerts.filter(({ kind }) => kind === 'alarm');
     const expiresAt = Math.min(planExpiresAt ?? -Infinity, alarms[MAX_ALARMS]?.fireAt ?? Infinity);
+    const noticeAt = EXPIRY_NOTICE_LEADS_MS.map(leadMs => expiresAt - leadMs).find(instant => instant > now);
+    const firstSilentEnd =
+        endAlerts.slice(MAX_END_NOTICES).find(({ kind }) => kind === 'notification')?.fireAt ?? Infinity;
     return {
         endNotices: endAlerts.slice(0, MAX_END_NOTICES),
         alarms: alarms.slice(0, MAX_ALARMS),
-        expiryNoticeAt: EXPIRY_NOTICE_LEADS_MS.map(leadMs => expiresAt - leadMs).find(instant => instant > now) ?? null,
+        expiryNoticeAt: noticeAt === undefined ? null : Math.min(noticeAt, firstSilentEnd - HOUR_MS),
     };
 }

@@ -10,7 +10,7 @@ import type { SchedulerContext, SchedulerState } from './schedulerState';
 
 export function stopLiveSession(state: SchedulerState, { clock, zone }: SchedulerContext): SchedulerUpdate {
     const now = clock.wallMs;
-    const idle = { ...state, live: null, anchor: null, checkedAt: now, checkedOffsetMin: zone(now) };
+    const idle = { ...state, live: null, anchor: clock, checkedAt: now, checkedOffsetMin: zone(now) };
     if (state.live === null) {
         return { state: idle, finished: [] };
     }
@@ -50,5 +50,5 @@ export function startByHand(
         createLiveSession({ id, origin: 'manual', routine, occurrence, at: now, zone, authorization }),
     );
     const cursors = occurrence ? markTaken(state.cursors, occurrence) : state.cursors;
-    return { ...stopped, state: { ...stopped.state, live, anchor: clock, cursors } };
+    return { ...stopped, state: { ...stopped.state, live, cursors } };
 }

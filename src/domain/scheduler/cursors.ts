@@ -1,7 +1,7 @@
 import { iterateOccurrences, type Occurrence } from '../routines/occurrences';
 import type { Routine } from '../routines/routine';
-import { DAY_MS, type Instant } from '../time/units';
-import { type TimeZone, toLocalDate } from '../time/zone';
+import { DAY_MS, type Instant, MINUTES_PER_DAY } from '../time/units';
+import { resolveLocalDateTime, type TimeZone, toLocalDateTime } from '../time/zone';
 import type { RoutineCursor, SchedulerState } from './schedulerState';
 
 /** No early start and no travel takes an occurrence this far ahead. Only a wrong clock does. */
@@ -11,8 +11,8 @@ function findCursor(cursors: readonly RoutineCursor[], routineId: string): Routi
     return cursors.find(cursor => cursor.routineId === routineId);
 }
 
-export function isTaken({ routine, date }: Occurrence, cursors: readonly RoutineCursor[]): boolean {
-    return date <= (findCursor(cursors, routine.id)?.lastDate ?? '');
+export function isTaken({ routine, usualStart }: Occurrence, cursors: readonly RoutineCursor[]): boolean {
+    return usualStart <= (findCursor(cursors, routine.id)?.takenUntil ?? '');
 }
 
 /** Whether `occurrence` may still start by itself. */
@@ -23,17 +23,21 @@ export function isPending(occurrence: Occurrence, cursors: readonly RoutineCurso
     );
 }
 
-export function markTaken(cursors: readonly RoutineCursor[], { routine, date }: Occurrence): RoutineCursor[] {
+export function markTaken(cursors: readonly RoutineCursor[], { routine, usualStart }: Occurrence): RoutineCursor[] {
+    const takenUntil = toLocalDateTime(
+        resolveLocalDateTime(usualStart, () => 0, MINUTES_PER_DAY / 2),
+        0,
+    );
     return cursors.map(cursor =>
-        cursor.routineId === routine.id && date > (cursor.lastDate ?? '') ? { ...cursor, lastDate: date } : cursor,
+        cursor.routineId === routine.id && takenUntil > (cursor.takenUntil ?? '') ? { ...cursor, takenUntil } : cursor,
     );
 }
 
-/** Call on every save of a routine, so that saving inside its window starts nothing. */
+/** Keeps an occurrence of the routine that has begun by `now` from starting itself. */
 export function armRoutine(state: SchedulerState, routineId: string, now: Instant): SchedulerState {
-    const lastDate = findCursor(state.cursors, routineId)?.lastDate ?? null;
+    const takenUntil = findCursor(state.cursors, routineId)?.takenUntil ?? null;
     const otherCursors = state.cursors.filter(cursor => cursor.routineId !== routineId);
-    return { ...state, cursors: [...otherCursors, { routineId, armedAt: now, lastDate }] };
+    return { ...state, cursors: [...otherCursors, { routineId, armedAt: now, takenUntil }] };
 }
 
 /**
@@ -41,16 +45,16 @@ export function armRoutine(state: SchedulerState, routineId: string, now: Instan
  * Resets values written under a clock that was far ahead, which would otherwise suspend the schedule until then.
  */
 export function reconcileCursors(
-    cursors: RoutineCursor[],
+    { cursors, live }: SchedulerState,
     routines: readonly Routine[],
     now: Instant,
     zone: TimeZone,
 ): RoutineCursor[] {
-    const latestDate = toLocalDate(now + MAX_TAKEN_AHEAD_MS, zone(now));
+    const latestPlausible = toLocalDateTime(now + MAX_TAKEN_AHEAD_MS, zone(now));
     const reconciled = routines.map(({ id }) => {
         const cursor = findCursor(cursors, id);
-        if (!cursor || (cursor.lastDate ?? '') > latestDate) {
-            return { routineId: id, armedAt: now, lastDate: null };
+        if (!cursor || ((cursor.takenUntil ?? '') > latestPlausible && id !== live?.routineId)) {
+            return { routineId: id, armedAt: now, takenUntil: null };
         }
         return cursor.armedAt > now ? { ...cursor, armedAt: now } : cursor;
     });

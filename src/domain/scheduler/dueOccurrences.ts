@@ -52,7 +52,7 @@ export function listDueOccurrences(
 /** An offset says nothing about daylight saving later that night, so the end is the one that the guard pinned. */
 function resolveInEventZone(occurrence: Occurrence, { clock, utcOffsetMin, until }: GuardEvent): Occurrence {
     if (occurrence.zone(clock.wallMs) === utcOffsetMin) {
-        return occurrence;
+        return until && until > occurrence.end ? { ...occurrence, end: until } : occurrence;
     }
     const resolved = createOccurrence(occurrence.routine, occurrence.date, () => utcOffsetMin);
     return { ...resolved, end: until ?? resolved.end };

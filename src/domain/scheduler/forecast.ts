@@ -20,6 +20,8 @@ export interface Run {
 export interface Forecast {
     live: { session: LiveSession; end: SessionEnd } | null;
     runs: Run[];
+    /** The occurrences that another session holds off until their end. */
+    displaced: Occurrence[];
     /** Null when no routine starts by itself, so that nothing lies beyond the forecast. */
     horizon: Instant | null;
 }
@@ -29,7 +31,8 @@ export function forecastSessions(state: SchedulerState, routines: readonly Routi
     const horizon = checkedAt + PLAN_HORIZON_MS;
     const schedules = routines.filter(startsAutomatically);
     const occurrences = listOccurrences(schedules, { start: checkedAt, end: horizon }, zone);
-    const queue = new OccurrenceQueue(occurrences.filter(occurrence => isPending(occurrence, cursors)));
+    const pending = occurrences.filter(occurrence => isPending(occurrence, cursors));
+    const queue = new OccurrenceQueue(pending);
     const live = state.live && {
         session: state.live,
         end: queue.applyPreemption(state.live.rules, checkedAt, getOwnEnd(state.live)),
@@ -42,7 +45,9 @@ export function forecastSessions(state: SchedulerState, routines: readonly Routi
         runs.push({ occurrence, freeAt, end });
         freeAt = end.at;
     }
-    return { live, runs, horizon: schedules.length > 0 ? horizon : null };
+    const running = new Set(runs.map(run => run.occurrence));
+    const displaced = pending.filter(occurrence => !running.has(occurrence));
+    return { live, runs, displaced, horizon: schedules.length > 0 ? horizon : null };
 }
 
 /** The next instant at which a session changes by itself, or the date does. */

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { clockReadingSchema, idSchema, instantSchema, localDateSchema, utcOffsetSchema } from '../fieldSchemas';
+import { clockReadingSchema, idSchema, instantSchema, utcOffsetSchema } from '../fieldSchemas';
 import type { AuthorizationState } from '../guard/authorization';
 import type { Routine } from '../routines/routine';
 import { encodeSession, liveSessionSchema } from '../sessions/sessionSchema';
@@ -14,13 +14,16 @@ const cursorSchema = v.object({
     routineId: idSchema,
     /** When the routine was last saved. An occurrence that had started by then does not start itself. */
     armedAt: instantSchema,
-    /** The date of the latest occurrence taken. Neither it nor an earlier one starts itself again. */
-    lastDate: v.nullable(localDateSchema),
+    /**
+     * No occurrence whose usual local start is this or earlier starts itself. It lies 12 hours after the latest one
+     * taken, so that a start time edited across midnight still names the same night.
+     */
+    takenUntil: v.nullable(v.pipe(v.string(), v.isoDateTime())),
 });
 
 export const schedulerStateSchema = v.object({
     live: v.nullable(liveSessionSchema),
-    /** The reading against which clock jumps during `live` are measured. */
+    /** The reading against which clock jumps are measured. */
     anchor: v.nullable(clockReadingSchema),
     /** Every transition up to this instant has been applied. */
     checkedAt: instantSchema,

@@ -1,4 +1,5 @@
 import type { SessionRules, TagAction } from '../routines/routine';
+import type { Tag } from './tag';
 
 export type TagRules = Pick<SessionRules, 'tagId' | 'spareTagIds' | 'tagRequiredFor' | 'emergencyExit'>;
 
@@ -21,6 +22,13 @@ export function assignTags(rules: TagRules, tagIds: readonly string[]): TagRules
     }
     const tagRequiredFor = rules.tagId === null ? ACTIONS_REQUIRED_ON_LINK : rules.tagRequiredFor;
     return { tagId, spareTagIds, tagRequiredFor, emergencyExit: rules.emergencyExit };
+}
+
+/** A routine must not need a tag that the Tags screen does not list, and so cannot unlink. */
+export function dropUnknownTags<Rules extends TagRules>(rules: Rules, knownTags: readonly Tag[]): Rules {
+    const tagIds = listTagIds(rules);
+    const keptIds = tagIds.filter(tagId => knownTags.some(({ id }) => id === tagId));
+    return keptIds.length === tagIds.length ? rules : { ...rules, ...assignTags(rules, keptIds) };
 }
 
 /** True when Stop needs the tag while Pause lifts the shield without it. */

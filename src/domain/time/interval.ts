@@ -18,16 +18,26 @@ export function sumIntervalMs(intervals: readonly Interval[]): number {
     return intervals.reduce((totalMs, { start, end }) => totalMs + end - start, 0);
 }
 
-/** Returns the sorted union of `intervals`. */
-export function mergeIntervals(intervals: readonly Interval[]): Interval[] {
-    const merged: Interval[] = [];
-    for (const { start, end } of [...intervals].sort((a, b) => a.start - b.start)) {
-        const last = merged[merged.length - 1];
-        if (last && start <= last.end) {
-            last.end = Math.max(last.end, end);
+export interface Cluster<Item> extends Interval {
+    items: Item[];
+}
+
+/** Groups the intervals that are less than `gapMs` apart. With a `gapMs` of 0, it groups those that overlap. */
+export function clusterIntervals<Item extends Interval>(items: readonly Item[], gapMs: number): Cluster<Item>[] {
+    const clusters: Cluster<Item>[] = [];
+    for (const item of [...items].sort((first, second) => first.start - second.start)) {
+        const cluster = clusters[clusters.length - 1];
+        if (cluster && item.start - cluster.end < gapMs) {
+            cluster.end = Math.max(cluster.end, item.end);
+            cluster.items.push(item);
         } else {
-            merged.push({ start, end });
+            clusters.push({ start: item.start, end: item.end, items: [item] });
         }
     }
-    return merged;
+    return clusters;
+}
+
+/** Returns the sorted union of `intervals`. Intervals that touch are joined. */
+export function mergeIntervals(intervals: readonly Interval[]): Interval[] {
+    return clusterIntervals(intervals, 1).map(({ start, end }) => ({ start, end }));
 }

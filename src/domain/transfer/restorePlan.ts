@@ -5,7 +5,7 @@ import type { SchedulerState } from '../scheduler/schedulerState';
 import type { FinishedSession } from '../sessions/session';
 import type { Settings } from '../settings/settings';
 import type { Tag } from '../tags/tag';
-import { assignTags, listTagIds } from '../tags/tagRules';
+import { dropUnknownTags } from '../tags/tagRules';
 import type { Instant } from '../time/units';
 import type { TimeZone } from '../time/zone';
 import type { Backup } from './backup';
@@ -45,13 +45,6 @@ function listNewRecords<Item extends { id: string }>(records: readonly Item[], e
     });
 }
 
-/** A routine must not need a tag that the Tags screen does not list, and so cannot unlink. */
-function dropUnknownTags(routine: Routine, knownTagIds: Set<string>): Routine {
-    const tagIds = listTagIds(routine);
-    const keptIds = tagIds.filter(id => knownTagIds.has(id));
-    return keptIds.length === tagIds.length ? routine : { ...routine, ...assignTags(routine, keptIds) };
-}
-
 /** Arms each routine as a save does, so that none starts inside its window. */
 export function armRestoredRoutines(
     scheduler: SchedulerState,
@@ -72,9 +65,9 @@ function preemptsLiveSession(routine: Routine, scheduler: SchedulerState, now: I
 export function planRestore(backup: Backup, target: RestoreTarget, now: Instant, zone: TimeZone): RestorePlan {
     const { scheduler } = target;
     const tags = listNewRecords(backup.tags, listIds(target.tags));
-    const knownTagIds = new Set(listIds([...target.tags, ...tags]));
+    const knownTags = [...target.tags, ...tags];
     const routines = listNewRecords(backup.routines, listIds(target.routines)).map(routine =>
-        dropUnknownTags(routine, knownTagIds),
+        dropUnknownTags(routine, knownTags),
     );
     const preempting = routines.filter(routine => preemptsLiveSession(routine, scheduler, now, zone));
     const sessions = listNewRecords(backup.sessions, target.finishedSessionIds.concat(scheduler.live?.id ?? []));

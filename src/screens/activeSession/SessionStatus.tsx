@@ -4,10 +4,13 @@ import Column from '../../components/Column';
 import InlineNotice from '../../components/InlineNotice';
 import PillButton from '../../components/PillButton';
 import ShieldChip from '../../components/ShieldChip';
+import { SHIELD_STATUS_LABELS } from '../../constants/sessionText';
 import type { LiveSession } from '../../domain/sessions/session';
 import { getOwnEnd, getPauseDeadline, getUnlockDeadline } from '../../domain/sessions/timing';
 import type { Instant } from '../../domain/time/units';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAppChooser } from '../../hooks/useAppChooser';
 import { useAskPermission } from '../../hooks/useAskPermission';
 import { useInstantFormatter } from '../../hooks/useTime';
 import { refreshApp } from '../../store/actions/lifecycleActions';
@@ -32,9 +35,11 @@ function listDeadlines(session: LiveSession, now: Instant): [string, Instant | n
 const SessionStatus: React.FC<SessionStatusProps> = ({ session }) => {
     const dispatch = useAppDispatch();
     const askPermission = useAskPermission();
+    const { chooseApps } = useAppChooser();
     const { formatClockTime } = useInstantFormatter();
     const status = useAppSelector(selectShieldStatus);
     const now = useAppSelector(state => state.device.syncedAt);
+    useAnnouncement(status && status !== 'checking' ? SHIELD_STATUS_LABELS[status] : undefined);
     const deadlines = listDeadlines(session, now).flatMap(([label, at]) =>
         at === null || at > getOwnEnd(session).at ? [] : `${label} ${formatClockTime(at)}`,
     );
@@ -47,7 +52,14 @@ const SessionStatus: React.FC<SessionStatusProps> = ({ session }) => {
             {status === 'noAccess' && (
                 <PillButton variant="link" label="Allow access" onPress={() => askPermission('screenTime')} />
             )}
-            {status === 'failed' && (
+            {(status === 'noSelection' || status === 'selectionLost') && (
+                <PillButton
+                    variant="link"
+                    label="Choose apps"
+                    onPress={() => chooseApps({ routineId: session.routineId, currentToken: null })}
+                />
+            )}
+            {(status === 'failed' || status === 'liftFailed') && (
                 <PillButton variant="link" label="Try again" onPress={() => dispatch(refreshApp())} />
             )}
             {session.clockJumps.length > 0 && (

@@ -39,7 +39,7 @@ const TagHelp: React.FC<TagHelpProps> = ({ session }) => {
         askConfirmation({
             title: 'Lost your tag?',
             subject: `This session ends: ${formatDayAndTime(getOwnEnd(session).at)}`,
-            message: `${rules.spareTagIds.length > 0 ? 'A spare tag works too. ' : ''}To lift the shield sooner, ${WITHDRAW_STEPS[platform]}. History will show the gap.`,
+            message: `${rules.spareTagIds.length > 0 ? 'A spare tag works too. ' : ''}To lift the shield sooner, ${WITHDRAW_STEPS[platform]}.`,
             confirmLabel: 'OK',
             cancelLabel: null,
         });

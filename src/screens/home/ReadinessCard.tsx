@@ -5,20 +5,17 @@ import SettingRow from '../../components/SettingRow';
 import { READINESS_TEXT } from '../../constants/permissionText';
 import { useDevice } from '../../context/DeviceContext';
 import { listReadinessIssues, type ReadinessProblem } from '../../domain/guard/readiness';
+import type { UpcomingRoutine } from '../../domain/routines/occurrences';
 import type { Routine } from '../../domain/routines/routine';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useAppChooser } from '../../hooks/useAppChooser';
 import { useAskPermission } from '../../hooks/useAskPermission';
-import type { UpcomingRoutine } from '../../hooks/useUpcomingRoutines';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { refreshApp } from '../../store/actions/lifecycleActions';
-import { selectDeviceReadiness } from '../../store/selectors';
+import { selectDeviceReadiness, selectLiveSession } from '../../store/selectors';
 
 interface ReadinessCardProps {
     upcoming: UpcomingRoutine[];
-}
-
-function getNextStart({ next }: UpcomingRoutine): number {
-    return next?.start ?? Number.MAX_SAFE_INTEGER;
 }
 
 /** Names what would stop the next session from protecting or reminding. Shows nothing when all is well. */
@@ -28,10 +25,8 @@ const ReadinessCard: React.FC<ReadinessCardProps> = ({ upcoming }) => {
     const { chooseApps } = useAppChooser();
     const { system } = useDevice();
     const readiness = useAppSelector(selectDeviceReadiness);
-    const routines = [...upcoming]
-        .sort((first, second) => getNextStart(first) - getNextStart(second))
-        .map(({ routine }) => routine);
-    const issues = listReadinessIssues(routines, readiness);
+    const navigation = useRootNavigation();
+    const issues = listReadinessIssues(upcoming, useAppSelector(selectLiveSession), readiness);
     if (issues.length === 0) {
         return null;
     }
@@ -44,6 +39,9 @@ const ReadinessCard: React.FC<ReadinessCardProps> = ({ upcoming }) => {
         guardFailed: () => dispatch(refreshApp()),
         notificationsOff: () => askPermission('notifications', { isExplained: true }),
         alarmsOff: () => askPermission('alarms', { isExplained: true }),
+        heldOff: () => navigation.navigate('ActiveSession'),
+        alertsFailed: () => dispatch(refreshApp()),
+        timingInexact: () => system.openSettings('exactAlarms'),
         nfcOff: () => system.openSettings('nfc'),
     };
     return (

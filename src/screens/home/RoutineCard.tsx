@@ -53,13 +53,9 @@ const RoutineCard: React.FC<RoutineCardProps> = ({ routine, nextStart, nextDate 
     const { formatDayAndTime } = useInstantFormatter();
     const today = useToday();
     const weekStart = useAppSelector(state => state.records.settings.weekStart);
-    const isRunning = useAppSelector(state => {
+    const phase = useAppSelector(state => {
         const live = selectLiveSession(state);
-        return live?.routineId === routineId && live.state !== 'windDown';
-    });
-    const windDownEnd = useAppSelector(state => {
-        const live = selectLiveSession(state);
-        return live?.routineId === routineId && live.state === 'windDown' ? live.actualStart : null;
+        return live?.routineId === routineId ? live.state : null;
     });
     const startLabel = useActionLabel()(routine, 'start');
     const change = nextDate === null ? null : findScheduleChange(routine, today, nextDate);
@@ -79,7 +75,7 @@ const RoutineCard: React.FC<RoutineCardProps> = ({ routine, nextStart, nextDate 
                         </AppText>
                     </Column>
                 </TouchTarget>
-                {isRunning ? (
+                {phase === 'active' || phase === 'paused' ? (
                     <StatusChip label="Running" color="accent" />
                 ) : (
                     <PillButton
@@ -98,7 +94,7 @@ const RoutineCard: React.FC<RoutineCardProps> = ({ routine, nextStart, nextDate 
                             <AppText color={enabled ? 'text' : 'secondary'}>
                                 {nextStart === null
                                     ? 'Switched off'
-                                    : `Next: ${formatDayAndTime(windDownEnd ?? nextStart)}`}
+                                    : `${phase ? 'Then' : 'Next'}: ${formatDayAndTime(nextStart)}`}
                             </AppText>
                             {change !== null && (
                                 <AppText variant="caption" color="secondary">

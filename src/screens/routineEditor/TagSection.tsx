@@ -12,7 +12,7 @@ import { TAG_ACTION_LABELS } from '../../constants/labels';
 import { NO_NFC_WARNING } from '../../constants/routineText';
 import { TAG_ACTIONS } from '../../domain/routines/routine';
 import { EMERGENCY_EXIT_DELAY_MIN, UNLOCK_MIN } from '../../domain/sessions/transitions';
-import { assignTags, isPauseUnguarded, listTagIds, requiresTag } from '../../domain/tags/tagRules';
+import { assignTags, dropUnknownTags, isPauseUnguarded, listTagIds, requiresTag } from '../../domain/tags/tagRules';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { selectHasNfc } from '../../store/selectors';
@@ -25,15 +25,20 @@ const TagSection: React.FC = () => {
     const setFields = useSetFormFields();
     const tags = useAppSelector(state => state.records.tags);
     const hasNfc = useAppSelector(selectHasNfc);
-    const [tagId] = useFormField('tagId');
-    const [spareTagIds] = useFormField('spareTagIds');
+    const [tagIdValue] = useFormField('tagId');
+    const [spareTagIdsValue] = useFormField('spareTagIds');
     const [tagRequiredFor, setTagRequiredFor] = useFormField('tagRequiredFor');
     const [emergencyExit, setEmergencyExit] = useFormField('emergencyExit');
+    // A tag can be unlinked from the Tags screen while this form holds it.
+    const rules = dropUnknownTags(
+        { tagId: tagIdValue, spareTagIds: spareTagIdsValue, tagRequiredFor, emergencyExit },
+        tags,
+    );
+    const { tagId, spareTagIds } = rules;
     if (!hasNfc) {
         return tagId === null ? null : <InlineNotice isWarning text={NO_NFC_WARNING} />;
     }
 
-    const rules = { tagId, spareTagIds, tagRequiredFor, emergencyExit };
     const linkedTagIds = listTagIds(rules);
     const linkedLabel = tags.find(({ id }) => id === tagId)?.label ?? 'None';
     const getTagRole = (id: string): string => (id === tagId ? 'Linked' : 'Spare');

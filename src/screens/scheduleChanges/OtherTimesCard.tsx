@@ -7,7 +7,7 @@ import Row from '../../components/Row';
 import type { Occurrence } from '../../domain/routines/occurrences';
 import { useAppDispatch } from '../../hooks/storeHooks';
 import { useFormatter } from '../../hooks/useTime';
-import { overrideOccurrence, updateRoutine } from '../../store/actions/routineActions';
+import { overrideOccurrence } from '../../store/actions/routineActions';
 
 interface OtherTimesCardProps {
     next: Occurrence;
@@ -32,12 +32,12 @@ const OtherTimesCard: React.FC<OtherTimesCardProps> = ({ next: { routine, date }
                     label="Use these times"
                     variant={isEdited ? 'primary' : 'outline'}
                     disabled={!isEdited}
-                    onPress={() => dispatch(overrideOccurrence(routine.id, { date, startTime, endTime }))}
+                    onPress={() => dispatch(overrideOccurrence(routine.id, date, { startTime, endTime }))}
                 />
             ) : (
                 <PillButton
                     label="Use the usual times"
-                    onPress={() => dispatch(updateRoutine(routine.id, { override: null }))}
+                    onPress={() => dispatch(overrideOccurrence(routine.id, date, null))}
                 />
             )}
         </BorderedCard>

@@ -1,4 +1,4 @@
-import React, { type ReactNode } from 'react';
+import React, { type ReactNode, useState } from 'react';
 import CenteredMessage from '../../components/CenteredMessage';
 import PendingContent from '../../components/PendingContent';
 import ScreenShell from '../../components/ScreenShell';
@@ -17,8 +17,13 @@ interface SessionLoaderProps {
 const SessionLoader: React.FC<SessionLoaderProps> = ({ title, sessionRef, children }) => {
     const navigation = useRootNavigation();
     const load = useMonthSessions([sessionRef.month]);
-    const session = load.sessions.find(({ id }) => id === sessionRef.id);
-    if (session) {
+    const stored = load.sessions.find(({ id }) => id === sessionRef.id);
+    // A deleted session stays on its screen while that slides away.
+    const [session, setSession] = useState(stored);
+    if (stored && stored !== session) {
+        setSession(stored);
+    }
+    if (session?.id === sessionRef.id) {
         return children(session);
     }
     return (

@@ -1,14 +1,16 @@
 import { compilePlan } from '../../domain/guard/compilePlan';
-import { createOccurrence, isSchedule } from '../../domain/routines/occurrences';
+import { createOccurrence, isSchedule, type Schedule } from '../../domain/routines/occurrences';
 import type { Routine } from '../../domain/routines/routine';
-import { armRoutine } from '../../domain/scheduler/cursors';
 import { forecastSessions } from '../../domain/scheduler/forecast';
+import { adoptSelection, applyRoutineEdit } from '../../domain/scheduler/routineEdits';
+import { dropUnknownTags } from '../../domain/tags/tagRules';
+import type { LocalDate } from '../../domain/time/calendar';
 import { upsertById } from '../../utils/arrays';
 import { ActionError } from '../ActionError';
 import { commit } from '../commit';
 import type { AppThunk } from '../createStore';
 import { enqueueEffects, runAction } from '../runAction';
-import { requireRoutine } from '../selectors';
+import { requireRoutine, selectDeviceReadiness } from '../selectors';
 import { routineDetached } from '../slices/historySlice';
 import { getSchedulerContext } from '../sync/catchUp';
 import { forgetUnusedSelections } from '../sync/syncSelections';
@@ -19,9 +21,12 @@ function storeRoutine(routine: Routine): AppThunk {
         const { clock, zone } = dispatch(getSchedulerContext());
         const now = clock.wallMs;
         const { records } = getState();
-        const routines = upsertById(records.routines, [{ ...routine, updatedAt: now }]);
+        const previous = records.routines.find(({ id }) => id === routine.id);
+        const edited = { ...dropUnknownTags(routine, records.tags), updatedAt: now };
+        const routines = upsertById(records.routines, [edited]);
+        const rescheduled = applyRoutineEdit(records.scheduler, { previous, edited }, now, zone);
         const scheduler = {
-            ...armRoutine(records.scheduler, routine.id, now),
+            ...adoptSelection(rescheduled, edited, selectDeviceReadiness(getState()).lostTokens),
             checkedAt: getState().device.syncedAt,
             checkedOffsetMin: zone(now),
         };
@@ -44,12 +49,16 @@ export function updateRoutine(routineId: string, fields: Partial<Omit<Routine, '
     );
 }
 
-/** Refuses a start that has passed, which would cancel the occurrence without saying so. */
-export function overrideOccurrence(routineId: string, override: NonNullable<Routine['override']>): AppThunk {
+/** Null `times` restores the usual ones. Refuses a start that has passed, which would silently cancel the occurrence. */
+export function overrideOccurrence(
+    routineId: string,
+    date: LocalDate,
+    times: Pick<Schedule, 'startTime' | 'endTime'> | null,
+): AppThunk {
     return runAction(async (dispatch, getState) => {
         const { clock, zone } = dispatch(getSchedulerContext());
-        const routine = { ...requireRoutine(getState(), routineId), override };
-        if (isSchedule(routine) && createOccurrence(routine, override.date, zone).start <= clock.wallMs) {
+        const routine = { ...requireRoutine(getState(), routineId), override: times && { date, ...times } };
+        if (isSchedule(routine) && createOccurrence(routine, date, zone).start <= clock.wallMs) {
             throw new ActionError('startHasPassed');
         }
         await dispatch(storeRoutine(routine));

@@ -1,11 +1,13 @@
 import * as v from 'valibot';
+import { applyRoutineEdit } from '../../domain/scheduler/routineEdits';
 import { tagSchema } from '../../domain/tags/tag';
-import { assignTags, listTagIds } from '../../domain/tags/tagRules';
+import { dropUnknownTags, listTagIds } from '../../domain/tags/tagRules';
 import { upsertById } from '../../utils/arrays';
 import { ActionError } from '../ActionError';
 import { commit } from '../commit';
 import type { AppThunk } from '../createStore';
 import { runExclusive } from '../runExclusive';
+import { getSchedulerContext } from '../sync/catchUp';
 import { stopSessionThen } from './sessionActions';
 
 /** Adds the tag that `scanTag` verified, or renames it when it is known. */
@@ -27,11 +29,14 @@ export function unlinkTag(tagId: string): AppThunk {
         session => listTagIds(session.rules).includes(tagId),
         () => (dispatch, getState) => {
             const { records } = getState();
-            const routines = records.routines.map(routine => {
-                const remainingTagIds = listTagIds(routine).filter(id => id !== tagId);
-                return { ...routine, ...assignTags(routine, remainingTagIds) };
-            });
-            return dispatch(commit({ routines, tags: records.tags.filter(({ id }) => id !== tagId) }));
+            const { clock, zone } = dispatch(getSchedulerContext());
+            const tags = records.tags.filter(({ id }) => id !== tagId);
+            const edits = records.routines.map(previous => ({ previous, edited: dropUnknownTags(previous, tags) }));
+            const scheduler = edits.reduce(
+                (state, edit) => applyRoutineEdit(state, edit, clock.wallMs, zone),
+                records.scheduler,
+            );
+            return dispatch(commit({ tags, scheduler, routines: edits.map(({ edited }) => edited) }));
         },
     );
 }

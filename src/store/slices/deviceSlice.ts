@@ -17,6 +17,7 @@ export interface DeviceState extends Record<PermissionName, AuthorizationState |
     accessProblem: AccessProblem | null;
     shieldConfirmation: ShieldConfirmation | null;
     hasGuardFailed: boolean;
+    haveAlertsFailed: boolean;
     nfc: NfcState | null;
     isReminderTimingExact: boolean;
     /** Null for a token whose selection this phone does not hold. */
@@ -36,6 +37,7 @@ const initialState: DeviceState = {
     accessProblem: null,
     shieldConfirmation: null,
     hasGuardFailed: false,
+    haveAlertsFailed: false,
     nfc: null,
     isReminderTimingExact: true,
     countsByToken: {},

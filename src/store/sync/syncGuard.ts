@@ -41,7 +41,9 @@ export function syncGuard(): AppThunk<Outlook> {
         const isPlanSet = await hasSucceeded(sendIfChanged(runtime, 'plan', plan, () => guard.setPlan(plan)));
         if (plan.live?.from !== ALREADY_STARTED) {
             const isShieldDown = await hasSucceeded(guard.removeShield());
-            dispatch(deviceStateRead({ shieldConfirmation: null, hasGuardFailed: !isPlanSet || !isShieldDown }));
+            const shieldConfirmation: ShieldConfirmation | null =
+                plan.live && !isShieldDown ? { guardKey: plan.live.key, result: 'liftFailed' } : null;
+            dispatch(deviceStateRead({ shieldConfirmation, hasGuardFailed: !isPlanSet || !isShieldDown }));
         } else {
             const shieldConfirmation =
                 screenTime === 'authorized' ? await raiseShield(guard, plan.live, isPlanSet) : null;
