@@ -163,3 +163,13 @@ test('a night stays stopped after the clock went back ten days and forward again
     await app.dispatch(stopSession(id));
     expect(app.live).toBeNull();
 });
+
+test('a clock set back with the app closed starts nothing from before a routine was saved', async () => {
+    await app.addRoutine({ id: 'day', startTime: '09:00', endTime: '23:30' });
+    await app.addRoutine();
+    app.phone.killApp();
+    await app.passTimeUntil('2027-01-11T23:10');
+    moveClockByHours(-20);
+    await app.relaunch();
+    expect(app.live.name).toBe('night');
+});

@@ -29,20 +29,20 @@ export function advanceScheduler(
     const { routines, clock, zone } = context;
     const now = clock.wallMs;
     const newEvents = dropAppliedEvents(events, state.appliedEventIds);
-    const cursors = reconcileCursors(state, routines, now, zone);
-    const replay = new Replay({ ...state, cursors }, newEvents, context);
+    const replay = new Replay(state, newEvents, context);
     newEvents.forEach(event => replay.applyEvent(event));
     replay.advanceToPresent();
 
     const finished = [...replay.finishedByGuardKey.values()];
     const lastTakenByRoutine = new Map(replay.taken.map(occurrence => [occurrence.routine.id, occurrence]));
+    const cursors = [...lastTakenByRoutine.values()].reduce(markTaken, state.cursors);
     const latest = finished[finished.length - 1];
     const next: SchedulerState = {
         live: replay.live && recordMissingAccess(replay.live, context),
         anchor: routines.length > 0 || replay.live ? replay.anchor : null,
         checkedAt: now,
         checkedOffsetMin: zone(now),
-        cursors: [...lastTakenByRoutine.values()].reduce(markTaken, cursors),
+        cursors: reconcileCursors({ cursors, live: replay.live }, routines, now, zone),
         appliedEventIds: newEvents.length > 0 ? events.map(event => event.id) : state.appliedEventIds,
         lastFinished: latest ? getSessionRef(latest) : state.lastFinished,
         reviewPending: latest ? latest.state === 'completed' : state.reviewPending,

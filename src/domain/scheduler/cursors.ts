@@ -45,7 +45,7 @@ export function armRoutine(state: SchedulerState, routineId: string, now: Instan
  * Resets values written under a clock that was far ahead, which would otherwise suspend the schedule until then.
  */
 export function reconcileCursors(
-    { cursors, live }: SchedulerState,
+    { cursors, live }: Pick<SchedulerState, 'cursors' | 'live'>,
     routines: readonly Routine[],
     now: Instant,
     zone: TimeZone,
