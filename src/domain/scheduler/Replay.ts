@@ -31,8 +31,8 @@ export class Replay {
     private followedKey: string | null = null;
     private readonly context: SchedulerContext;
     private readonly queue: OccurrenceQueue;
-    /** Travel changes how schedules overlap, so the guard's events then decide which session was live. */
-    private readonly hasZoneChanged: boolean;
+    /** Travel and clock jumps change how schedules overlap, so the guard's events then decide what was live. */
+    private readonly hasLocalTimeMoved: boolean;
 
     constructor(state: SchedulerState, events: readonly GuardEvent[], context: SchedulerContext) {
         const { routines, clock, zone } = context;
@@ -43,9 +43,9 @@ export class Replay {
         this.isLiveObserved = state.live !== null;
         this.context = context;
         this.queue = new OccurrenceQueue(listDueOccurrences(state, routines, events, clock.wallMs, zone));
-        this.hasZoneChanged =
+        this.hasLocalTimeMoved =
             zone(state.checkedAt) !== state.checkedOffsetMin ||
-            events.some(event => zone(event.clock.wallMs) !== event.utcOffsetMin);
+            events.some(event => event.type === 'clockChanged' || zone(event.clock.wallMs) !== event.utcOffsetMin);
     }
 
     applyEvent(event: GuardEvent): void {
@@ -81,7 +81,7 @@ export class Replay {
         // The clock can also have gone back across a reboot, where no jump is measured.
         this.checkedAt = Math.min(this.checkedAt, now);
         this.runUntil(now);
-        if (this.hasZoneChanged) {
+        if (this.hasLocalTimeMoved) {
             this.beginFollowedOccurrence(now);
         }
         const isFirstReadingOfLive = this.live !== null && !this.isLiveObserved;
@@ -174,10 +174,10 @@ export class Replay {
     }
 
     private getEarliestPreemption(live: LiveSession, now: Instant): Instant {
-        if (this.hasZoneChanged && this.followedKey === getGuardKey(live)) {
+        if (this.hasLocalTimeMoved && this.followedKey === getGuardKey(live)) {
             return Infinity;
         }
-        return this.hasZoneChanged && this.isLiveObserved ? now : this.checkedAt;
+        return this.hasLocalTimeMoved && this.isLiveObserved ? now : this.checkedAt;
     }
 
     /** When the phone changed zone at an unknown time, assumes that it did so after the session. */
