@@ -1,7 +1,7 @@
 import React, { type PropsWithChildren, type ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { usePalette } from '../context/PaletteContext';
-import { type ColorToken, radius, space } from '../theme';
+import { type PaletteColor, radius, space } from '../theme';
 import AppText from './AppText';
 import LineIcon, { type LineIconName } from './LineIcon';
 import Row from './Row';
@@ -11,7 +11,7 @@ interface BorderedCardProps extends PropsWithChildren {
     icon?: LineIconName;
     /** Shown to the right of the title. */
     action?: ReactNode;
-    borderColor?: ColorToken;
+    borderColor?: PaletteColor;
     style?: StyleProp<ViewStyle>;
 }
 

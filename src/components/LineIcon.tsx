@@ -53,7 +53,7 @@ import X from 'lucide-react-native/icons/x';
 import React from 'react';
 import { View } from 'react-native';
 import { usePalette } from '../context/PaletteContext';
-import type { ColorToken } from '../theme';
+import type { PaletteColor } from '../theme';
 
 const ICONS = {
     add: Plus,
@@ -114,7 +114,7 @@ export type LineIconName = keyof typeof ICONS;
 
 interface LineIconProps {
     name: LineIconName;
-    color?: ColorToken;
+    color?: PaletteColor;
     size?: number;
 }
 

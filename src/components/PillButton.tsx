@@ -1,14 +1,14 @@
 import React from 'react';
 import { StyleSheet } from 'react-native';
 import { usePalette } from '../context/PaletteContext';
-import { type ColorToken, type FillColor, MIN_TOUCH_TARGET, space, type TextColor } from '../theme';
+import { type PaletteColor, type FillColor, MIN_TOUCH_TARGET, space, type TextColor } from '../theme';
 import AppText from './AppText';
 import LineIcon, { type LineIconName } from './LineIcon';
 import TouchTarget, { type PressHandler } from './TouchTarget';
 
-export type ButtonVariant = 'primary' | 'danger' | 'outline' | 'link' | 'dangerLink';
+export type PillVariant = 'primary' | 'danger' | 'outline' | 'link' | 'dangerLink';
 
-const VARIANT_COLORS: Record<ButtonVariant, { label: TextColor | 'onFill'; fill?: FillColor; border?: ColorToken }> = {
+const VARIANT_COLORS: Record<PillVariant, { label: TextColor | 'onFill'; fill?: FillColor; border?: PaletteColor }> = {
     primary: { label: 'onFill', fill: 'positiveFill', border: 'positiveFill' },
     danger: { label: 'onFill', fill: 'dangerFill', border: 'dangerFill' },
     outline: { label: 'text', border: 'outline' },
@@ -19,7 +19,7 @@ const VARIANT_COLORS: Record<ButtonVariant, { label: TextColor | 'onFill'; fill?
 interface PillButtonProps {
     label: string;
     onPress: PressHandler;
-    variant?: ButtonVariant;
+    variant?: PillVariant;
     icon?: LineIconName;
     /** Replaces `label` for screen readers, where several buttons share one. */
     spokenLabel?: string;

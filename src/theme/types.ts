@@ -7,10 +7,10 @@ export type FillColor = 'accentFill' | 'positiveFill' | 'dangerFill';
 /** For the series that follow `accent` in a chart. Each keeps a contrast of 3 on `card` and `border`. */
 export type ChartColor = 'chartViolet' | 'chartAmber';
 
-export type ColorToken =
+export type PaletteColor =
     TextColor | FillColor | ChartColor | 'onFill' | 'background' | 'card' | 'border' | 'outline' | 'scrim';
 
 export interface Palette {
     scheme: 'dark' | 'light';
-    colors: Record<ColorToken, string>;
+    colors: Record<PaletteColor, string>;
 }

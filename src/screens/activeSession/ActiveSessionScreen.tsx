@@ -38,7 +38,7 @@ const ActiveSessionScreen: React.FC<RootScreenProps<'ActiveSession'>> = ({ navig
                         <SessionStatus session={session} />
                     </Column>
                     <TagHelp session={session} />
-                    <NoiseControls session={session} />
+                    <NoiseControls sessionId={session.id} rules={session.rules} canPlay={session.state === 'active'} />
                 </>
             )}
         </ScreenShell>

@@ -4,19 +4,20 @@ import ChoiceGroup from '../../components/ChoiceGroup';
 import PillButton from '../../components/PillButton';
 import VolumeSlider from '../../components/VolumeSlider';
 import { NOISE_LABELS } from '../../constants/labels';
-import type { NoiseSound } from '../../domain/routines/routine';
-import type { LiveSession } from '../../domain/sessions/session';
+import type { NoiseSound, SessionRules } from '../../domain/routines/routine';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { changeSessionNoise, setNoisePlaying } from '../../store/actions/noiseActions';
 import { selectNoisePlayback } from '../../store/selectors';
 
 interface NoiseControlsProps {
-    session: LiveSession;
+    sessionId: string;
+    rules: SessionRules;
+    canPlay: boolean;
 }
 
-const NoiseControls: React.FC<NoiseControlsProps> = ({ session: { id, rules, state } }) => {
+const NoiseControls: React.FC<NoiseControlsProps> = ({ sessionId: id, rules, canPlay }) => {
     const dispatch = useAppDispatch();
-    const isPlaying = useAppSelector(rootState => selectNoisePlayback(rootState) !== null);
+    const isPlaying = useAppSelector(state => selectNoisePlayback(state) !== null);
     const hasSound = rules.noiseSound !== 'none';
 
     const chooseSound = async (noiseSound: NoiseSound): Promise<void> => {
@@ -24,7 +25,7 @@ const NoiseControls: React.FC<NoiseControlsProps> = ({ session: { id, rules, sta
         await dispatch(setNoisePlaying(id, true));
     };
 
-    const toggle = hasSound && state === 'active' && (
+    const toggle = hasSound && canPlay && (
         <PillButton
             variant="link"
             label={isPlaying ? 'Mute noise' : 'Play noise'}
@@ -50,4 +51,4 @@ const NoiseControls: React.FC<NoiseControlsProps> = ({ session: { id, rules, sta
     );
 };
 
-export default NoiseControls;
+export default React.memo(NoiseControls);

@@ -1,10 +1,11 @@
 import React from 'react';
+import { shallowEqual } from 'react-redux';
 import BorderedCard from '../../components/BorderedCard';
 import LineIcon from '../../components/LineIcon';
 import SettingRow from '../../components/SettingRow';
 import { READINESS_TEXT } from '../../constants/permissionText';
 import { useDevice } from '../../context/DeviceContext';
-import { listReadinessIssues, type ReadinessProblem } from '../../domain/guard/readiness';
+import { listReadinessIssues, type ReadinessIssue, type ReadinessProblem } from '../../domain/guard/readiness';
 import type { UpcomingRoutine } from '../../domain/routines/occurrences';
 import type { Routine } from '../../domain/routines/routine';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
@@ -18,15 +19,22 @@ interface ReadinessCardProps {
     upcoming: UpcomingRoutine[];
 }
 
+function haveSameIssues(first: ReadinessIssue[], second: ReadinessIssue[]): boolean {
+    return first.length === second.length && first.every((issue, index) => shallowEqual(issue, second[index]));
+}
+
 /** Names what would stop the next session from protecting or reminding. Shows nothing when all is well. */
 const ReadinessCard: React.FC<ReadinessCardProps> = ({ upcoming }) => {
     const dispatch = useAppDispatch();
     const askPermission = useAskPermission();
     const { chooseApps } = useAppChooser();
     const { system } = useDevice();
-    const readiness = useAppSelector(selectDeviceReadiness);
+
     const navigation = useRootNavigation();
-    const issues = listReadinessIssues(upcoming, useAppSelector(selectLiveSession), readiness);
+    const issues = useAppSelector(
+        state => listReadinessIssues(upcoming, selectLiveSession(state), selectDeviceReadiness(state)),
+        haveSameIssues,
+    );
     if (issues.length === 0) {
         return null;
     }

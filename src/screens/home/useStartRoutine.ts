@@ -25,7 +25,6 @@ export function useStartRoutine(): (routine: Routine) => Promise<void> {
                 return;
             }
         }
-        await dispatch(startSession(routine.id, replaced?.id));
-        navigation.navigate('ActiveSession');
+        await dispatch(startSession(routine.id, replaced?.id, () => navigation.navigate('ActiveSession')));
     };
 }

@@ -17,13 +17,13 @@ import { getSessionZone } from '../../domain/sessions/sleep';
 import { sumIntervalMs } from '../../domain/time/interval';
 import { type Instant, SECOND_MS } from '../../domain/time/units';
 import { useFormatter, useZone } from '../../hooks/useTime';
-import { type ColorToken, radius, space } from '../../theme';
+import { type PaletteColor, radius, space } from '../../theme';
 import { formatCount } from '../../utils/text';
 
 const MARKER_SIZE = 8;
 
 /** Unconfirmed time is drawn hollow. */
-const KIND_COLORS: Record<StretchKind, ColorToken | null> = {
+const KIND_COLORS: Record<StretchKind, PaletteColor | null> = {
     shielded: 'positive',
     paused: 'outline',
     unlocked: 'accent',

@@ -2,7 +2,7 @@ import React from 'react';
 import CenteredMessage from '../../components/CenteredMessage';
 import ScreenShell from '../../components/ScreenShell';
 import type { RootScreenProps } from '../../types/navigation';
-import ProgressBar from './ProgressBar';
+import ProgressTrack from './ProgressTrack';
 import StepAction from './StepAction';
 import StepContent from './StepContent';
 import { type ImportStep, useImportFlow } from './useImportFlow';
@@ -26,7 +26,7 @@ const ImportScreen: React.FC<RootScreenProps<'Import'>> = ({ navigation, route }
             footer={!job && <StepAction flow={flow} />}>
             {job ? (
                 <CenteredMessage icon="import" title={job.title} message="Everything stays on this phone.">
-                    <ProgressBar label={job.title} fraction={job.fraction} minWidth="70%" />
+                    <ProgressTrack label={job.title} fraction={job.fraction} minWidth="70%" />
                 </CenteredMessage>
             ) : (
                 <StepContent flow={flow} expectedKind={kind} />

@@ -1,7 +1,7 @@
 import React from 'react';
 import SettingRow, { type RowText } from '../../components/SettingRow';
 import { MIN_TOUCH_TARGET } from '../../theme';
-import ProgressBar from './ProgressBar';
+import ProgressTrack from './ProgressTrack';
 import { type ShareAction, useShareFile } from './useShareFile';
 
 interface ShareRowProps extends RowText {
@@ -12,7 +12,7 @@ interface ShareRowProps extends RowText {
 const ShareRow: React.FC<ShareRowProps> = ({ action, ...rowText }) => {
     const { fraction, shareFile } = useShareFile(action);
     const progress = fraction ? (
-        <ProgressBar label={rowText.label} fraction={fraction} minWidth={MIN_TOUCH_TARGET} />
+        <ProgressTrack label={rowText.label} fraction={fraction} minWidth={MIN_TOUCH_TARGET} />
     ) : null;
     return <SettingRow {...rowText} trailing={progress} onPress={shareFile} />;
 };

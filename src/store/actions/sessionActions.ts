@@ -79,8 +79,15 @@ export function stopSession(sessionId: string): AppThunk<SessionRef | null> {
     );
 }
 
-/** `replacedSessionId` is the live session that the user agreed to stop. */
-export function startSession(routineId: string, replacedSessionId: string | null = null): AppThunk {
+/**
+ * `replacedSessionId` is the live session that the user agreed to stop.
+ * `onSaved` runs before the shield is raised, so that a screen need not wait for the guard.
+ */
+export function startSession(
+    routineId: string,
+    replacedSessionId: string | null = null,
+    onSaved?: () => void,
+): AppThunk {
     const listGatedActions = (state: RootState): GatedAction[] => {
         const live = selectLiveSession(state);
         if (live?.routineId === routineId) {
@@ -101,6 +108,7 @@ export function startSession(routineId: string, replacedSessionId: string | null
             await dispatch(commitSchedulerUpdate(update, commit));
             dispatch(appStateChanged({ noise: { sessionId: update.state.live.id, startedAt: context.clock.wallMs } }));
         }
+        onSaved?.();
     });
 }
 

@@ -1,12 +1,12 @@
 import { SESSION_TYPE_LABELS } from '../../../constants/labels';
 import type { SessionType } from '../../../domain/routines/routine';
-import type { ColorToken } from '../../../theme';
+import type { PaletteColor } from '../../../theme';
 
 export type SeriesName = SessionType | 'health';
 
 interface Series {
     label: string;
-    color: ColorToken;
+    color: PaletteColor;
     /** Series that share a chart are solid, tinted or hollow, so that colour is not their only difference. */
     fillOpacity: number;
     /** Lies over the other bars, with a line across its top in place of an outline. */

@@ -4,7 +4,7 @@ import Svg, { Rect } from 'react-native-svg';
 import Column from '../../../components/Column';
 import FactRow from '../../../components/FactRow';
 import { usePalette } from '../../../context/PaletteContext';
-import type { ColorToken } from '../../../theme';
+import type { PaletteColor } from '../../../theme';
 import type { Fact } from './FactList';
 
 const BAR = { height: 6, rx: 3 };
@@ -18,7 +18,7 @@ interface MeterListProps {
     /** Read by screen readers only. */
     label: string;
     meters: Meter[];
-    color?: ColorToken;
+    color?: PaletteColor;
     style?: StyleProp<ViewStyle>;
 }
 

@@ -5,7 +5,7 @@ import Column from '../../components/Column';
 import { usePalette } from '../../context/PaletteContext';
 import { radius, space } from '../../theme';
 
-interface ProgressBarProps {
+interface ProgressTrackProps {
     /** Read by screen readers only. */
     label: string;
     /** 0 to 1. */
@@ -13,7 +13,7 @@ interface ProgressBarProps {
     minWidth: DimensionValue;
 }
 
-const ProgressBar: React.FC<ProgressBarProps> = ({ label, fraction, minWidth }) => {
+const ProgressTrack: React.FC<ProgressTrackProps> = ({ label, fraction, minWidth }) => {
     const { colors } = usePalette();
     const percent = Math.round(fraction * 100);
     return (
@@ -42,4 +42,4 @@ const styles = StyleSheet.create({
     bar: { height: space.xs, borderRadius: radius.pill },
 });
 
-export default ProgressBar;
+export default ProgressTrack;
