@@ -28,6 +28,6 @@ list_swift_files() {
     find . \( -name Pods -o -name build -o -name .build \) -prune -o -name '*.swift' -print0
 }
 
-swift test --package-path DusklatchCore --scratch-path "$build_directory" -Xswiftc -warnings-as-errors
+swift test --disable-swift-testing --package-path DusklatchCore --scratch-path "$build_directory" -Xswiftc -warnings-as-errors
 list_swift_files | xargs -0 swiftc -parse
 list_swift_files | xargs -0 swift format lint --strict --parallel
