@@ -1,8 +1,8 @@
 import React, { type PropsWithChildren, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '../theme';
-import AppText from './AppText';
 import BorderedCard from './BorderedCard';
+import CaptionedTitle from './CaptionedTitle';
 import Column from './Column';
 import LineIcon, { type LineIconName } from './LineIcon';
 import TouchTarget from './TouchTarget';
@@ -33,12 +33,7 @@ const FoldingSection: React.FC<FoldingSectionProps> = ({
         <BorderedCard borderColor={hasError ? 'caution' : 'border'} style={styles.card}>
             <TouchTarget aria-expanded={isOpen} onPress={() => setIsOpen(!isOpen)} style={styles.header}>
                 <LineIcon name={icon} color="accent" />
-                <Column gap="none" fill>
-                    <AppText variant="heading">{title}</AppText>
-                    <AppText variant="caption" color="secondary">
-                        {summary}
-                    </AppText>
-                </Column>
+                <CaptionedTitle variant="heading" title={title} caption={summary} />
                 <LineIcon name={isOpen ? 'collapse' : 'expand'} color="secondary" />
             </TouchTarget>
             {isOpen && (

@@ -2,7 +2,7 @@ import type { DateRange } from '../insights/period';
 import { shiftDate } from '../time/calendar';
 import type { Interval } from '../time/interval';
 import type { Instant } from '../time/units';
-import { resolveLocalDateTime, type TimeZone, toLocalDate } from '../time/zone';
+import { getDayStart, type TimeZone, toLocalDate } from '../time/zone';
 
 const CACHED_DAY_COUNT = 30;
 
@@ -17,6 +17,6 @@ export function getHealthReadWindow(now: Instant, zone: TimeZone): HealthReadWin
     const first = shiftDate(today, 1 - CACHED_DAY_COUNT);
     return {
         cachedDates: { first, last: today },
-        sampleInterval: { start: resolveLocalDateTime(`${shiftDate(first, -1)}T00:00`, zone), end: now },
+        sampleInterval: { start: getDayStart(shiftDate(first, -1), zone), end: now },
     };
 }

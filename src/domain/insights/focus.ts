@@ -1,6 +1,6 @@
 import { sumValues } from '../../utils/statistics';
 import type { FinishedSession } from '../sessions/session';
-import { getDurationMin } from '../sessions/timing';
+import { getUnpausedMin } from '../sessions/timing';
 import type { LocalDate } from '../time/calendar';
 import { toLocalDate } from '../time/zone';
 import { discountOverlaps } from './overlaps';
@@ -19,7 +19,7 @@ export function listFocusRecords(sessions: readonly FinishedSession[]): FocusRec
             date: toLocalDate(session.actualStart, session.startOffsetMin),
             start: session.actualStart,
             end: session.end,
-            minutes: getDurationMin(session) - session.pausedTotalSec / 60,
+            minutes: getUnpausedMin(session),
         }));
     return discountOverlaps(records.filter(({ minutes }) => minutes > 0));
 }

@@ -2,8 +2,9 @@ import { listOccurrences, type Occurrence, startsAutomatically } from '../routin
 import type { Routine } from '../routines/routine';
 import type { LiveSession } from '../sessions/session';
 import { getOwnEnd, getPhaseEnd, getUnlockDeadline, type SessionEnd } from '../sessions/timing';
-import { type Instant, MINUTES_PER_DAY } from '../time/units';
-import { resolveLocalDateTime, type TimeZone, toLocalDate } from '../time/zone';
+import { shiftDate } from '../time/calendar';
+import type { Instant } from '../time/units';
+import { getDayStart, type TimeZone, toLocalDate } from '../time/zone';
 import { isPending } from './cursors';
 import { OccurrenceQueue } from './OccurrenceQueue';
 import { PLAN_HORIZON_MS, type SchedulerState } from './schedulerState';
@@ -57,7 +58,7 @@ export function findNextBoundary(
     now: Instant,
     zone: TimeZone,
 ): Instant {
-    const midnight = resolveLocalDateTime(`${toLocalDate(now, zone(now))}T00:00`, zone, MINUTES_PER_DAY);
+    const midnight = getDayStart(shiftDate(toLocalDate(now, zone(now)), 1), zone);
     const boundaries = [
         ...listOccurrences(routines, { start: now, end: midnight }, zone).flatMap(({ windDownStart, start, end }) => [
             windDownStart,

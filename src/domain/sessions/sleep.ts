@@ -1,9 +1,10 @@
-import type { LocalDate } from '../time/calendar';
 import { getScheduleLengthMin } from '../routines/occurrences';
+import type { LocalDate } from '../time/calendar';
 import type { Interval } from '../time/interval';
 import { DAY_MS, type Instant, MINUTE_MS } from '../time/units';
 import { resolveLocalDateTime, type TimeOfDay, type TimeZone, toLocalDate, toTimeOfDay } from '../time/zone';
 import type { FinishedSession } from './session';
+import { getUnpausedMin } from './timing';
 
 export interface Sleep extends Interval {
     asleepMin: number;
@@ -31,8 +32,7 @@ export function getSleep(session: FinishedSession): Sleep | null {
     if (report?.kind === 'corrected') {
         return { start: report.start, end: report.end, asleepMin: (report.end - report.start) / MINUTE_MS };
     }
-    const asleepMin = Math.max(0, (session.end - session.actualStart) / MINUTE_MS - session.pausedTotalSec / 60);
-    return { start: session.actualStart, end: session.end, asleepMin };
+    return { start: session.actualStart, end: session.end, asleepMin: getUnpausedMin(session) };
 }
 
 /** True for a session that ran on schedule, with no sign that the user took part. */

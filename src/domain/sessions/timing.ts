@@ -91,6 +91,10 @@ export function getDurationMin(session: FinishedSession): number {
     return (session.end - session.actualStart) / MINUTE_MS;
 }
 
+export function getUnpausedMin(session: FinishedSession): number {
+    return Math.max(0, getDurationMin(session) - session.pausedTotalSec / 60);
+}
+
 /** The parts of the session between its pauses. */
 export function listActiveIntervals(session: FinishedSession): Interval[] {
     const pauses = listClosedPauses(session);

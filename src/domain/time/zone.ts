@@ -41,3 +41,7 @@ export function resolveLocalDateTime(local: LocalDateTime, zone: TimeZone, later
     const instantAfter = localAsUtc - offsetAfter * MINUTE_MS;
     return zone(instantAfter) === offsetAfter ? instantAfter : instantBefore;
 }
+
+export function getDayStart(date: LocalDate, zone: TimeZone): Instant {
+    return resolveLocalDateTime(`${date}T00:00`, zone);
+}

@@ -3,7 +3,7 @@ import { countSchema, localDateSchema } from '../fieldSchemas';
 import { listDates, type LocalDate, shiftDate } from '../time/calendar';
 import { containsInstant, hasOverlap, type Interval, sumIntervalMs } from '../time/interval';
 import type { Instant } from '../time/units';
-import { resolveLocalDateTime, type TimeZone, toLocalDate } from '../time/zone';
+import { getDayStart, type TimeZone, toLocalDate } from '../time/zone';
 import { listForegroundIntervals, type UsageEvent } from './usageEvents';
 
 export const dailyUsageSchema = v.object({
@@ -51,10 +51,6 @@ export function sumDailyUsage(
                 foregroundMs: Object.fromEntries(durations),
             };
         });
-}
-
-function getDayStart(date: LocalDate, zone: TimeZone): Instant {
-    return resolveLocalDateTime(`${date}T00:00`, zone);
 }
 
 function sumOverlapMs(intervals: readonly Interval[], range: Interval): number {

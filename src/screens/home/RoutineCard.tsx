@@ -2,6 +2,7 @@ import React from 'react';
 import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
 import BorderedCard from '../../components/BorderedCard';
+import CaptionedTitle from '../../components/CaptionedTitle';
 import Column from '../../components/Column';
 import Divider from '../../components/Divider';
 import LineIcon from '../../components/LineIcon';
@@ -68,12 +69,11 @@ const RoutineCard: React.FC<RoutineCardProps> = ({ routine, nextStart, nextDate 
                     onPress={() => navigation.navigate('RoutineEditor', { routineId })}
                     style={styles.main}>
                     <LineIcon name={routine.type} color={enabled ? 'accent' : 'secondary'} />
-                    <Column gap="none" fill>
-                        <AppText variant="heading">{name}</AppText>
-                        <AppText variant="caption" color="secondary">
-                            {formatTiming(routine, weekStart, formatter)}
-                        </AppText>
-                    </Column>
+                    <CaptionedTitle
+                        variant="heading"
+                        title={name}
+                        caption={formatTiming(routine, weekStart, formatter)}
+                    />
                 </TouchTarget>
                 {phase === 'active' || phase === 'paused' ? (
                     <StatusChip label="Running" color="accent" />

@@ -1,7 +1,7 @@
 import React from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import AppText from '../../components/AppText';
 import BorderedCard from '../../components/BorderedCard';
+import CaptionedTitle from '../../components/CaptionedTitle';
 import Column from '../../components/Column';
 import Row from '../../components/Row';
 import { formatSessionSpan, STRETCH_CAUSE_TEXT, STRETCH_KIND_LABELS } from '../../constants/sessionText';
@@ -107,12 +107,7 @@ interface LegendItemProps {
 const LegendItem: React.FC<LegendItemProps> = ({ swatchStyle, title, detail }) => (
     <Row accessible role="listitem">
         <View style={swatchStyle} />
-        <Column gap="none" fill>
-            <AppText variant="bodyStrong">{title}</AppText>
-            <AppText variant="caption" color="secondary">
-                {detail}
-            </AppText>
-        </Column>
+        <CaptionedTitle title={title} caption={detail} />
     </Row>
 );
 

@@ -1,8 +1,7 @@
 import React from 'react';
-import AppText from '../../components/AppText';
 import BorderedCard from '../../components/BorderedCard';
 import CenteredMessage from '../../components/CenteredMessage';
-import Column from '../../components/Column';
+import CaptionedTitle from '../../components/CaptionedTitle';
 import LineIcon from '../../components/LineIcon';
 import Row from '../../components/Row';
 import { BACKUP_CONTENTS, IMPORT_SOURCES } from '../../constants/transferText';
@@ -35,12 +34,7 @@ const ImportIntro: React.FC<ImportIntroProps> = ({ kind }) => {
                 {items.map(({ icon, name, description }) => (
                     <Row key={name} accessible gap="md">
                         <LineIcon name={icon} color="secondary" />
-                        <Column gap="none" fill>
-                            <AppText variant="bodyStrong">{name}</AppText>
-                            <AppText variant="caption" color="secondary">
-                                {description}
-                            </AppText>
-                        </Column>
+                        <CaptionedTitle title={name} caption={description} />
                     </Row>
                 ))}
             </BorderedCard>
