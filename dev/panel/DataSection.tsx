@@ -7,7 +7,7 @@ import Section from './Section';
 import SelectRow from './SelectRow';
 
 const DataSection: React.FC<PreviewProps> = ({ preview }) => {
-    const { activityReport, clock, health, motion, noise, system } = preview.phone;
+    const { activityReport, clock, guard, health, motion, noise, system } = preview.phone;
     const sampleCount = health.state.sleep.length + health.state.vitals.length;
     const loadSampleHealth = () => health.setState(createSampleHealth(clock.now, clock.getZone(), system.platform));
     const loadSampleHistory = async () => {
@@ -29,6 +29,9 @@ const DataSection: React.FC<PreviewProps> = ({ preview }) => {
                 <button onClick={() => preview.shell.changeSystemSetting(loadSampleHealth)}>Load health samples</button>
                 <button onClick={loadSampleHistory}>Load sample history</button>
                 <button onClick={() => motion.movePhone()}>Move the phone</button>
+                <button onClick={() => preview.shell.changeSystemSetting(() => guard.selections.retainTokens([]))}>
+                    Lose the chosen apps
+                </button>
                 <button disabled={!noise.state.playback} onClick={() => noise.interrupt()}>
                     Unplug headphones
                 </button>

@@ -52,6 +52,22 @@ test('Home names what would stop the next session, and each fix clears it', asyn
     await expect(app.getText('Before your next session')).toBeHidden();
 });
 
+test('Home says when the chosen apps were lost, and choosing them again clears it', async ({ app, phone }) => {
+    await app.createRoutine();
+    await phone.panel.pressButtons('Lose the chosen apps');
+    await app.pressButton(/^Choose apps again/);
+    await phone.pickApps(['Chirp']);
+    await expect(app.getText('Before your next session')).toBeHidden();
+});
+
+test('Home says when access was withdrawn, and one tap asks for it again', async ({ app, phone }) => {
+    await app.createRoutine();
+    await phone.setPermission('Screen time', 'denied');
+    await app.pressButton(/^Allow access/);
+    await phone.answerPrompt('allow');
+    await expect(app.getText('Before your next session')).toBeHidden();
+});
+
 test('Home says when NFC is off for a routine with a tag', async ({ app, phone }) => {
     await app.addTag('a', 'Kitchen');
     await app.createRoutine({ configure: () => app.linkTags('Kitchen') });
@@ -103,6 +119,15 @@ test("a nap's alarm moves with a pause and rings with the app closed", async ({ 
     await phone.closeApp();
     await phone.passTimeUntil('20:31');
     await expect(phone.ringingAlarm).toContainText('Nap');
+});
+
+test("Stop cancels a nap's alarm", async ({ app, phone }) => {
+    await phone.setPermission('Alarms', 'authorized');
+    await app.createRoutine({ name: 'Nap', type: 'Nap' });
+    await app.startRoutine('Nap');
+    await expect.poll(() => phone.listAlarms()).toHaveLength(1);
+    await app.pressButton('Stop');
+    await expect.poll(() => phone.listAlarms()).toEqual([]);
 });
 
 test('the editor says when an alarm can only be a notification', async ({ app, phone }) => {
