@@ -90,6 +90,7 @@ test('the emergency exit ends the session after ten minutes with the app closed'
     await app.dialog.getByRole('textbox').fill(EMERGENCY_EXIT_SENTENCE);
     await app.pressDialogButton('Begin exit');
     await expect(app.getButton('Keep the session')).toBeVisible();
+    await expect(app.screen.getByRole('timer')).toHaveText(/^Active9:\d\dremaining$/);
     await phone.closeApp();
 
     await phone.passTime({ minutes: 8 });

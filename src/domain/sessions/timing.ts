@@ -82,7 +82,8 @@ export function getCountdown(session: LiveSession, now: Instant): Countdown {
     const totalMs = isWindDown ? session.rules.windDownMin * MINUTE_MS : session.plannedEnd - session.actualStart;
     const target = isWindDown ? session.actualStart : getExtendedEnd(session);
     const frozenAt = runsAsTimer(session) ? findOpenPause(session)?.start : undefined;
-    const remainingMs = Math.max(0, target - (frozenAt ?? now));
+    const untilExitMs = isWindDown ? Infinity : (session.emergencyExitAt ?? Infinity) - now;
+    const remainingMs = Math.max(0, Math.min(target - (frozenAt ?? now), untilExitMs));
     return { remainingMs, elapsedFraction: totalMs > remainingMs ? 1 - remainingMs / totalMs : 0 };
 }
 
